@@ -1,0 +1,57 @@
+// A column is one level's cells, held as exposures in frame order. An exposure,
+// {frame, length, drawingId, isKey}, is a drawing's first cell and its hold.
+
+export const lastFrameOf = ({frame, length}) => frame + length - 1;
+
+// The index of the first exposure that reaches this frame or lies after it.
+export function indexFrom(column, frame) {
+  let low = 0;
+  let high = column.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (lastFrameOf(column[middle]) < frame) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+export function exposureAt(column, frame) {
+  const exposure = column[indexFrom(column, frame)];
+  return exposure?.frame <= frame ? exposure : null;
+}
+
+// Cells of one drawing that follow each other are one hold, unless a key parts them.
+export function joinHolds(exposures) {
+  const column = [];
+  for (const exposure of exposures) {
+    const last = column.at(-1);
+    if (
+      last?.drawingId === exposure.drawingId &&
+      lastFrameOf(last) + 1 === exposure.frame &&
+      !exposure.isKey
+    ) {
+      column[column.length - 1] = {
+        ...last,
+        length: last.length + exposure.length,
+      };
+    } else {
+      column.push(exposure);
+    }
+  }
+  return column;
+}
+
+// The part of a column from one frame to another, both included.
+export const sliceColumn = (column, from, to = Infinity) =>
+  column.flatMap((exposure) => {
+    const frame = Math.max(exposure.frame, from);
+    const length = Math.min(lastFrameOf(exposure), to) - frame + 1;
+    if (length === exposure.length) return exposure;
+    const isKey = exposure.isKey && frame === exposure.frame;
+    return length > 0 ? {...exposure, frame, length, isKey} : [];
+  });
+
+export const blankFrames = (column, from, to) => [
+  ...sliceColumn(column, 1, from - 1),
+  ...sliceColumn(column, to + 1),
+];
