@@ -1,0 +1,23 @@
+import {createContext, use} from 'react';
+
+// Everything that differs by platform. An entry hands these to App:
+//
+// openProjectStore()  resolves the ProjectStore:
+//   listProjects(), loadProject(id), loadStrokes(drawingId), deleteProject(id)
+//   saveProject(scene, fill)   adds a scene, whole or not at all; `fill` is given a
+//                              function that saves strokes, a drawing at a time
+//   saveBatch(batch)           applies all of its changes or none
+// settingsStore  get(), set(text)
+// files          paths are relative, and a full disk raises StorageFull:
+//   write(path, bytes), list(folder), remove(path), uri(path), freeSpace()
+//   stream(path, fill)         `fill` is given a function that appends bytes
+// sharing        send({uri, name, mimeType, anchor}) hands a file to the user
+// surfaces       make(width, height) a CPU Skia surface; encodePng(surface)
+// SurfaceView    shows a surface. Its ref has show(surface, damage), and
+//                slip(matrix), which moves what is shown until the next show
+// PenView        calls onPen({phase, pointerId, device, samples}) with every sample,
+//                as repeating x, y, pressure, ms; and onWheel({pivot, slide, zoom})
+// keys           hasKeyboard; bind(actionsByKey), until the function that it returns is called
+export const ServicesContext = createContext(null);
+
+export const useServices = () => use(ServicesContext);

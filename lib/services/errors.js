@@ -1,0 +1,13 @@
+export class StorageFull extends Error {
+  constructor() {
+    super('Not enough storage');
+  }
+}
+
+export class NewerDatabase extends Error {
+  constructor() {
+    super(
+      'These scenes were saved by a newer Threepeg. Update the app to open them.',
+    );
+  }
+}

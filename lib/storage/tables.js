@@ -1,0 +1,107 @@
+// How each kind of record becomes a row and comes back.
+
+function defineTable(name, {columns, flags = [], flatten, restore}) {
+  const fields = ['id', ...columns, ...flags];
+  const quoted = fields.map((field) => `[${field}]`);
+  const updates = quoted
+    .slice(1)
+    .map((field) => `${field} = excluded.${field}`);
+  // INSERT OR REPLACE would delete the old row first, and its children with it.
+  const upsert = `INSERT INTO ${name} (${quoted}) VALUES (${fields.map(() => '?')})
+    ON CONFLICT (id) DO UPDATE SET ${updates}`;
+
+  function toValues(record) {
+    const row = flatten?.(record) ?? record;
+    return fields.map((field) =>
+      flags.includes(field) ? Number(row[field]) : row[field],
+    );
+  }
+
+  function toRecord(row) {
+    const record = {...row};
+    for (const flag of flags) record[flag] = row[flag] === 1;
+    return restore?.(record) ?? record;
+  }
+
+  return {
+    async select(driver, clauses, ...values) {
+      const sql = `SELECT ${quoted} FROM ${name} ${clauses}`;
+      return (await driver.read(sql, values)).map(toRecord);
+    },
+    save: (records) => ({sql: upsert, rows: records.map(toValues)}),
+    remove: (ids) => ({
+      sql: `DELETE FROM ${name} WHERE id = ?`,
+      rows: ids.map((id) => [id]),
+    }),
+  };
+}
+
+export const projects = defineTable('projects', {
+  columns: [
+    'name',
+    'width',
+    'height',
+    'fps',
+    'frameCount',
+    'paperColor',
+    'createdAt',
+    'updatedAt',
+    'thumbnailPath',
+  ],
+});
+
+export const levels = defineTable('levels', {
+  columns: ['projectId', 'name', 'order', 'opacity', 'nextDrawingNumber'],
+  flags: ['visible', 'locked'],
+});
+
+export const drawings = defineTable('drawings', {
+  columns: [
+    'levelId',
+    'number',
+    'pegX',
+    'pegY',
+    'pegRotation',
+    'pegScale',
+    'offX',
+    'offY',
+    'offRotation',
+    'offScale',
+  ],
+  flags: ['offPeg', 'offPart'],
+});
+
+export const strokes = defineTable('strokes', {
+  columns: [
+    'drawingId',
+    'order',
+    'color',
+    'baseWidth',
+    'opacity',
+    'pressureCurve',
+    'smoothing',
+    'minX',
+    'minY',
+    'maxX',
+    'maxY',
+    'points',
+  ],
+  flags: ['offPeg'],
+  flatten: ({bbox: [minX, minY, maxX, maxY], points, ...stroke}) => ({
+    ...stroke,
+    minX,
+    minY,
+    maxX,
+    maxY,
+    points: new Uint8Array(points.buffer, points.byteOffset, points.byteLength),
+  }),
+  restore: ({minX, minY, maxX, maxY, points, ...stroke}) => ({
+    ...stroke,
+    bbox: [minX, minY, maxX, maxY],
+    points: new Float32Array(
+      points.buffer,
+      points.byteOffset,
+      points.length >> 2,
+    ),
+  }),
+});
