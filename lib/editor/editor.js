@@ -1,0 +1,169 @@
+import {createStore} from 'zustand';
+
+import {clamp} from '../ink/measure';
+import InkNotLoaded from '../scene/ink-not-loaded';
+import {refuseLockedChanges} from '../scene/locks';
+import {applyPatch, invertPatch, toBatch} from '../scene/patch';
+import {levelsInOrder} from '../scene/queries';
+import Refusal from '../scene/refusal';
+import createAutosave from './autosave';
+import createDisc from './disc';
+import createHistory from './history';
+import createInkLoader from './ink-loader';
+import {createPlayback} from './playback';
+
+function topLevelOf(scene) {
+  const levels = levelsInOrder(scene).reverse();
+  return levels.find(({visible, locked}) => visible && !locked) ?? levels[0];
+}
+
+const cellWithin = (scene, {levelId, frame}) => ({
+  levelId: (scene.levels[levelId] ?? topLevelOf(scene)).id,
+  frame: clamp(frame, 1, scene.project.frameCount),
+});
+
+// An open scene: where the animator is in it, and every change made to it.
+export default function createEditor(projectStore, storedScene) {
+  const store = createStore(() => ({
+    scene: storedScene,
+    cell: cellWithin(storedScene, {frame: 1}),
+    passingFrame: null,
+    isPlaying: false,
+    loop: null,
+    tool: 'pen',
+    heldDrawingId: null,
+    notice: null,
+    canUndo: false,
+    canRedo: false,
+    isSaved: true,
+    saveError: null,
+  }));
+  // What a gesture under way shows: {isDrawing, patch, wetInk, ring, lasso}. It
+  // changes with every sample, so it is kept away from what screens subscribe to.
+  const draft = createStore(() => ({}));
+  const history = createHistory();
+  const autosave = createAutosave(projectStore, store.setState);
+  const playback = createPlayback(store);
+  const ink = createInkLoader(projectStore, store);
+  let awaitedInk = null;
+
+  const say = (text) => store.setState({notice: {text}});
+
+  function apply(change, inverse, cell) {
+    const {scene: before, loop} = store.getState();
+    const updatedAt = new Date().toISOString();
+    const project = {...(change.project ?? before.project), updatedAt};
+    const patch = {...change, project};
+    const scene = applyPatch(before, patch);
+    autosave.add(toBatch(patch, inverse));
+    store.setState({
+      scene,
+      cell: cellWithin(scene, cell),
+      loop: loop?.to <= project.frameCount ? loop : null,
+      ...history.reach(),
+    });
+  }
+
+  function commit(kind, makePatch, cell) {
+    const {scene} = store.getState();
+    const after = makePatch(scene, cell);
+    if (!after) return;
+    refuseLockedChanges(scene, after);
+    const before = invertPatch(scene, after);
+    history.record({kind, before, after, cell});
+    apply(after, before, after.goTo ?? cell);
+  }
+
+  // Resolves whether the strokes could be read.
+  const loadInk = (drawingIds) =>
+    ink.load(drawingIds).then(
+      () => true,
+      (error) => {
+        say(`A drawing could not be read. ${error.message}`);
+        return false;
+      },
+    );
+
+  function waitForInk(drawingIds) {
+    awaitedInk = loadInk(drawingIds).finally(() => {
+      awaitedInk = null;
+    });
+    return awaitedInk;
+  }
+
+  // One undo step, from `makePatch(scene, cell)`. It applies at once unless
+  // strokes must be loaded first, and then later edits wait their turn.
+  async function edit(kind, makePatch, cell = store.getState().cell) {
+    if (awaitedInk) await awaitedInk;
+    try {
+      commit(kind, makePatch, cell);
+    } catch (error) {
+      if (error instanceof Refusal) say(error.message);
+      else if (!(error instanceof InkNotLoaded)) throw error;
+      else if (await waitForInk(error.drawingIds))
+        await edit(kind, makePatch, cell);
+    }
+  }
+
+  function undo() {
+    const step = history.back();
+    if (step) apply(step.before, step.after, step.cell);
+    return step?.kind;
+  }
+
+  function redo() {
+    const step = history.forward();
+    if (step) apply(step.after, step.before, step.after.goTo ?? step.cell);
+    return step?.kind;
+  }
+
+  const goTo = (place) =>
+    store.setState(({scene, cell}) => ({
+      cell: cellWithin(scene, {...cell, ...place}),
+    }));
+
+  // While a tool is on the paper, whatever else is pressed is the heel of the hand.
+  const unlessDrawing =
+    (command) =>
+    (...values) => {
+      if (draft.getState().isDrawing) return undefined;
+      if (store.getState().isPlaying) playback.stop();
+      return command(...values);
+    };
+
+  return {
+    store,
+    draft,
+    disc: createDisc(),
+    say,
+    loadInk,
+    readInk: ink.read,
+    edit: unlessDrawing(edit),
+    undo: unlessDrawing(undo),
+    redo: unlessDrawing(redo),
+    goTo: unlessDrawing(goTo),
+    play: unlessDrawing(playback.play),
+    flipTo: playback.flipTo,
+    stop: playback.stop,
+    save: autosave.save,
+    discard: autosave.discard,
+    showDraft: (shown = {}) => draft.setState(shown, true),
+    pickTool: (tool) => store.setState({tool}),
+    holdDrawing: (heldDrawingId) => store.setState({heldDrawingId}),
+    setLoop: (loop) => store.setState({loop}),
+
+    // Not an edit: it has no undo step and leaves the scene's date alone.
+    setThumbnail(thumbnailPath) {
+      const {scene} = store.getState();
+      const patch = {project: {...scene.project, thumbnailPath}};
+      autosave.add(patch);
+      store.setState({scene: applyPatch(scene, patch)});
+    },
+
+    async putAway() {
+      playback.stop();
+      await autosave.save();
+      ink.unloadAll();
+    },
+  };
+}
