@@ -99,6 +99,10 @@ module.exports = [
       'react/require-default-props': 'off',
       // Controls pass accessibility props through to the element they wrap.
       'react/jsx-props-no-spreading': 'off',
+      // A declared handler costs what an arrow does, which the rule allows.
+      'react/jsx-no-bind': 'off',
+      // Error types are a few lines each.
+      'max-classes-per-file': 'off',
       // Geometry and pixel loops run without a JIT, over typed arrays.
       'no-plusplus': 'off',
       'no-continue': 'off',

@@ -1,0 +1,3 @@
+import Site from '../../pages/_app';
+
+export default Site;

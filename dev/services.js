@@ -1,0 +1,22 @@
+import browserServices from '../lib/platform/browser';
+import createMemoryFiles from '../test/stand-ins/memory-files';
+import createMemoryProjectStore from '../test/stand-ins/memory-project-store';
+import createMemorySettingsStore from '../test/stand-ins/memory-settings-store';
+import bouncingBall from './bouncing-ball';
+
+export const projectStore = createMemoryProjectStore();
+export const files = createMemoryFiles();
+
+// Nothing here outlasts the page, so the sandbox never touches real work.
+export default {
+  ...browserServices,
+  files,
+  settingsStore: createMemorySettingsStore(),
+  async openProjectStore() {
+    const scene = bouncingBall();
+    await projectStore.saveProject(scene, (saveStrokes) =>
+      saveStrokes(Object.values(scene.strokes).flat()),
+    );
+    return projectStore;
+  },
+};

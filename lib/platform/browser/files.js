@@ -1,0 +1,73 @@
+import {StorageFull} from '../../services/errors';
+
+async function folderAt(names, options) {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names)
+    folder = await folder.getDirectoryHandle(name, options);
+  return folder;
+}
+
+async function fileAt(path, options) {
+  const names = path.split('/');
+  const folder = await folderAt(names.slice(0, -1), options);
+  return folder.getFileHandle(names.at(-1), options);
+}
+
+const ifMissing = (value) => (error) => {
+  if (error.name === 'NotFoundError') return value;
+  throw error;
+};
+
+function explain(error) {
+  throw error.name === 'QuotaExceededError' ? new StorageFull() : error;
+}
+
+async function stream(path, fill) {
+  const writable = await (await fileAt(path, {create: true})).createWritable();
+  try {
+    await fill((bytes) => writable.write(bytes));
+    await writable.close();
+  } catch (error) {
+    // An open stream would keep the file from being removed.
+    await writable.abort();
+    throw error;
+  }
+}
+
+const uris = new Map();
+
+// The site's private file system.
+export default {
+  stream: (path, fill) => stream(path, fill).catch(explain),
+
+  write: (path, bytes) =>
+    stream(path, (append) => append(bytes)).catch(explain),
+
+  list: (path) =>
+    folderAt(path.split('/')).then(
+      (folder) => Array.fromAsync(folder.keys()),
+      ifMissing([]),
+    ),
+
+  async remove(path) {
+    URL.revokeObjectURL(uris.get(path));
+    uris.delete(path);
+    const names = path.split('/');
+    await folderAt(names.slice(0, -1))
+      .then((folder) => folder.removeEntry(names.at(-1), {recursive: true}))
+      .catch(ifMissing());
+  },
+
+  async uri(path) {
+    if (!uris.has(path)) {
+      const file = await (await fileAt(path)).getFile();
+      uris.set(path, URL.createObjectURL(file));
+    }
+    return uris.get(path);
+  },
+
+  async freeSpace() {
+    const {quota, usage} = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};

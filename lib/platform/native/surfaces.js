@@ -1,0 +1,19 @@
+import {Skia} from '@shopify/react-native-skia';
+
+// Skia answers a failed allocation with null.
+function allocated(result) {
+  if (!result)
+    throw new Error('There is not enough memory for a picture this large.');
+  return result;
+}
+
+export default {
+  make: (width, height) => allocated(Skia.Surface.Make(width, height)),
+
+  async encodePng(surface) {
+    const image = surface.makeImageSnapshot();
+    const png = image.encodeToBytes();
+    image.dispose();
+    return allocated(png);
+  },
+};

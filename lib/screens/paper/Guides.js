@@ -1,0 +1,124 @@
+import {View} from 'react-native';
+import Svg, {Circle, G, Line, Polygon, Polyline, Rect} from 'react-native-svg';
+import {applyToPoint, applyToPoints} from 'transformation-matrix';
+import {useStore} from 'zustand';
+
+import {colors, cover} from '../../controls/theme';
+import deskOf from '../../editor/desk';
+import {scaleOf} from '../../ink/placement';
+import {applyPatch} from '../../scene/patch';
+import pegFrameOf from '../../tools/peg-frame';
+import {useEditor, useEditorState, useSettings} from '../session';
+
+const HANDLE = 12;
+
+const styles = {
+  guides: {...cover, pointerEvents: 'none'},
+  ring: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderColor: colors.edge,
+    pointerEvents: 'none',
+  },
+};
+
+const useView = () => useStore(useEditor().disc.store, ({view}) => view);
+
+const useDraft = (name) => useStore(useEditor().draft, (draft) => draft[name]);
+
+const listOf = (points) => points.map(({x, y}) => `${x},${y}`).join(' ');
+
+function EraserRing({ring}) {
+  const view = useView();
+  const {x, y} = applyToPoint(view, ring);
+  const radius = ring.radius * scaleOf(view);
+  const circle = {
+    width: 2 * radius,
+    height: 2 * radius,
+    borderRadius: radius,
+    transform: [{translateX: x - radius}, {translateY: y - radius}],
+  };
+  return <View style={[styles.ring, circle]} />;
+}
+
+function Handles({frame, view}) {
+  const [top, knob] = applyToPoints(view, [frame.top, frame.turnHandle]);
+  return (
+    <G fill={colors.paper}>
+      <Line x1={top.x} y1={top.y} x2={knob.x} y2={knob.y} />
+      <Circle cx={knob.x} cy={knob.y} r={HANDLE * 0.6} />
+      {Object.entries(applyToPoints(view, frame.corners)).map(
+        ([corner, {x, y}]) => (
+          <Rect
+            key={corner}
+            x={x - HANDLE / 2}
+            y={y - HANDLE / 2}
+            width={HANDLE}
+            height={HANDLE}
+          />
+        ),
+      )}
+    </G>
+  );
+}
+
+function PegOutlines({frames, heldFrame, lasso}) {
+  const view = useView();
+  return (
+    <View aria-hidden style={styles.guides}>
+      <Svg width="100%" height="100%">
+        <G fill="none" stroke={colors.accent} strokeWidth={1.5}>
+          <G strokeDasharray="7 5">
+            {frames.map(({id, corners}) => (
+              <Polygon key={id} points={listOf(applyToPoints(view, corners))} />
+            ))}
+            {lasso && <Polyline points={listOf(applyToPoints(view, lasso))} />}
+          </G>
+          {heldFrame && <Handles frame={heldFrame} view={view} />}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+// What is drawn over the paper and is not ink: the eraser's circle, the lasso and peg outlines.
+export default function Guides() {
+  const settings = useSettings();
+  const {tool, isPassing, ...state} = useEditorState((now) => ({
+    scene: now.scene,
+    cell: now.cell,
+    loop: now.loop,
+    heldDrawingId: now.heldDrawingId,
+    tool: now.tool,
+    isPassing: now.passingFrame !== null,
+  }));
+  const patch = useDraft('patch');
+  const lasso = useDraft('lasso');
+  const ring = useDraft('ring');
+  const desk = deskOf(
+    {...state, scene: applyPatch(state.scene, patch ?? {})},
+    settings,
+  );
+  const loose =
+    isPassing || !desk.scene.levels[desk.cell.levelId].visible
+      ? []
+      : desk.loose;
+  const zoom = useStore(
+    useEditor().disc.store,
+    ({view}) => loose.length > 0 && scaleOf(view),
+  );
+  const frames = loose.flatMap((drawing) => {
+    const frame = pegFrameOf({...desk, zoom}, drawing);
+    return frame ? {...frame, id: drawing.id} : [];
+  });
+  const heldFrame =
+    tool === 'peg' && frames.find(({id}) => id === desk.held.id);
+  return (
+    <>
+      {(lasso || frames.length > 0) && (
+        <PegOutlines frames={frames} heldFrame={heldFrame} lasso={lasso} />
+      )}
+      {ring && <EraserRing ring={ring} />}
+    </>
+  );
+}

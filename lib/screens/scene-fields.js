@@ -1,0 +1,16 @@
+import {typedName, typedNumber} from '../controls/typed-values';
+import {
+  FRAME_COUNT,
+  FRAME_RATES,
+  NAME_LENGTH,
+  PAPER_SIDE,
+} from '../scene/limits';
+
+export const sceneFields = {
+  name: typedName(NAME_LENGTH),
+  width: typedNumber(PAPER_SIDE),
+  height: typedNumber(PAPER_SIDE),
+  frameCount: typedNumber(FRAME_COUNT),
+};
+
+export const frameRateOptions = FRAME_RATES.map((value) => ({value}));

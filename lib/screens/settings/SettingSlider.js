@@ -1,0 +1,7 @@
+import {Slider} from '../../controls';
+import {RANGES} from '../../storage/settings';
+import {useSetting} from '../session';
+
+export default function SettingSlider({name, ...props}) {
+  return <Slider range={RANGES[name]} {...useSetting(name)} {...props} />;
+}
