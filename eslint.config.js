@@ -50,6 +50,8 @@ const zones = [
 const hermesGlobals = Object.fromEntries(
   [
     'AbortController',
+    'atob',
+    'btoa',
     'cancelAnimationFrame',
     'clearInterval',
     'clearTimeout',

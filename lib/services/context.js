@@ -11,6 +11,9 @@ import {createContext, use} from 'react';
 // files          paths are relative, and a full disk raises StorageFull:
 //   write(path, bytes), list(folder), remove(path), uri(path), freeSpace()
 //   stream(path, fill)         `fill` is given a function that appends bytes
+// documents      the user's own files; dismissing the system's dialog is no error:
+//   open(take)                 `take` is given the chosen {size, read(position, length)}
+//   save(name, fill)           `fill` is given a function that appends bytes
 // sharing        send({uri, name, mimeType, anchor}) hands a file to the user
 // surfaces       make(width, height) a CPU Skia surface; encodePng(surface)
 // SurfaceView    shows a surface. Its ref has show(surface, damage), and

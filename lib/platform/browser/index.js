@@ -1,5 +1,6 @@
 import openSqlProjectStore from '../../storage/project-store';
 import settingsStore from '../../storage/settings-store';
+import documents from './documents';
 import files from './files';
 import keys from './keys';
 import PenView from './PenView';
@@ -11,6 +12,7 @@ import SurfaceView from './SurfaceView';
 export default {
   openProjectStore: () => openSqlProjectStore(openSqlDriver()),
   settingsStore,
+  documents,
   files,
   keys,
   sharing,

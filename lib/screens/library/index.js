@@ -1,4 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Cog from 'lucide-react-native/icons/settings';
@@ -10,6 +12,12 @@ import {useStore} from 'zustand';
 import {Button, Dialog, Label, Page} from '../../controls';
 import {floating} from '../../controls/theme';
 import {untitledName} from '../../scene/scene-names';
+import {useServices} from '../../services/context';
+import {
+  openSceneFile,
+  saveSceneFile,
+  sceneFileName,
+} from '../../storage/scene-file';
 import RenameDialog from '../RenameDialog';
 import {useSession} from '../session';
 import NewSceneSheet from './NewSceneSheet';
@@ -28,6 +36,7 @@ const styles = {
 
 export default function Library({onOpen, onSettings}) {
   const {library, thumbnails} = useSession();
+  const {documents} = useServices();
   const projects = useStore(library.store, (state) => state.projects);
   const isEmpty = projects.length === 0;
   const isNarrow = useWindowDimensions().width < 600;
@@ -64,6 +73,22 @@ export default function Library({onOpen, onSettings}) {
       (onProgress) => library.duplicate(id, onProgress),
     );
 
+  const openFile = () =>
+    task.run(
+      {doing: 'Opening scene file', failed: 'The file could not be opened'},
+      (onProgress) =>
+        documents.open((file) => openSceneFile(library, file, onProgress)),
+    );
+
+  const saveFile = (chosen) =>
+    task.run(
+      {doing: 'Saving scene file', failed: 'The scene file could not be saved'},
+      (onProgress) =>
+        documents.save(sceneFileName(chosen), async (append) =>
+          saveSceneFile(await library.editorOf(chosen.id), append, onProgress),
+        ),
+    );
+
   const menuItemsFor = (chosen) => [
     {
       label: 'Rename',
@@ -71,6 +96,7 @@ export default function Library({onOpen, onSettings}) {
       onPress: () => ask({question: 'rename', project: chosen}),
     },
     {label: 'Duplicate', icon: Copy, onPress: () => duplicate(chosen)},
+    {label: 'Save Scene File', icon: Download, onPress: () => saveFile(chosen)},
     {
       label: 'Delete',
       icon: Trash,
@@ -92,6 +118,12 @@ export default function Library({onOpen, onSettings}) {
 
   const actions = (
     <>
+      <Button
+        label="Open Scene File"
+        icon={FolderOpen}
+        onPress={openFile}
+        style={floating}
+      />
       <Button
         label="Settings"
         icon={Cog}

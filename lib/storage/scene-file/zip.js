@@ -1,0 +1,120 @@
+import {buf as crc32} from 'crc-32';
+import {deflateSync, Inflate, Zip} from 'fflate';
+
+import {DamagedFile, SceneFileError} from './errors';
+import {listEntries, readPacked} from './zip-directory';
+
+const STORED = 0;
+const DEFLATED = 8;
+// A trip to the disk costs more than a small drawing does, so several share one.
+const TRIP_BYTES = 2 ** 18;
+// Deflate can swell a thousandfold, so an entry that lies about its size is caught a step in.
+const INFLATE_STEP_BYTES = 2 ** 15;
+
+const lengthOf = (chunks) => chunks.reduce((sum, {length}) => sum + length, 0);
+
+function join(chunks) {
+  const bytes = new Uint8Array(lengthOf(chunks));
+  let at = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, at);
+    at += chunk.length;
+  }
+  return bytes;
+}
+
+function readingAhead({size, read}) {
+  let start = 0;
+  let held = new Uint8Array(0);
+  return {
+    size,
+    async read(position, length) {
+      if (position + length > size) throw new DamagedFile();
+      if (position < start || position + length > start + held.length) {
+        const ahead = Math.min(TRIP_BYTES, size - position);
+        held = await read(position, Math.max(length, ahead));
+        start = position;
+      }
+      return held.subarray(position - start, position - start + length);
+    },
+  };
+}
+
+function inflate(packed, size) {
+  const bytes = new Uint8Array(size);
+  let filled = 0;
+  const inflater = new Inflate((chunk) => {
+    // Throws if there is more than the directory said.
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  });
+  try {
+    for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
+      const end = at + INFLATE_STEP_BYTES;
+      inflater.push(packed.subarray(at, end), end >= packed.length);
+    }
+  } catch {
+    throw new DamagedFile();
+  }
+  return bytes.subarray(0, filled);
+}
+
+async function unpack(file, entry) {
+  const {isEncrypted, method, checksum, size, packedSize} = entry;
+  if (isEncrypted) {
+    throw new SceneFileError(
+      'The file is locked with a password. Zip it again without one.',
+    );
+  }
+  if (method !== STORED && method !== DEFLATED) {
+    throw new SceneFileError(
+      'The file is compressed in a way that Threepeg cannot read. Zip it again with Deflate.',
+    );
+  }
+  // No packer doubles its input, so the limits on size bound what is read too.
+  if (packedSize > 2 * size + 64) throw new DamagedFile();
+  const packed = await readPacked(file, entry);
+  const bytes = method === STORED ? packed : inflate(packed, size);
+  if (bytes.length !== size || crc32(bytes) >>> 0 !== checksum)
+    throw new DamagedFile();
+  return bytes;
+}
+
+export async function openZip(source) {
+  const file = readingAhead(source);
+  return {
+    entries: await listEntries(file),
+    unpack: (entry) => unpack(file, entry),
+  };
+}
+
+// `fill` is given a function that adds an entry.
+export async function writeZip(append, fill) {
+  const waiting = [];
+  let waitingBytes = 0;
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    waiting.push(chunk);
+    waitingBytes += chunk.length;
+  });
+
+  function flush() {
+    waitingBytes = 0;
+    return append(join(waiting.splice(0)));
+  }
+
+  await fill(async (filename, bytes) => {
+    // Not a ZipDeflate: the zip would keep each one's buffers until its end.
+    const entry = {
+      filename,
+      size: bytes.length,
+      crc: crc32(bytes),
+      compression: DEFLATED,
+    };
+    zip.add(entry);
+    entry.ondata(null, deflateSync(bytes, {level: 1}), true);
+    if (waitingBytes >= TRIP_BYTES) await flush();
+  });
+  zip.end();
+  await flush();
+}
