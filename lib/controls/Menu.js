@@ -11,8 +11,38 @@ const styles = {
   disabled: {opacity: 0.35},
 };
 
-// An item is {label, icon, onPress, isDangerous, disabled}; a falsy one is left out.
-export default function Menu({label, anchor, items, onClose, children}) {
+// An item is {label, icon, onPress, isDangerous, disabled}; falsy items are
+// skipped. onSelect is called before the pressed item's onPress.
+export function MenuItems({label, items, onSelect}) {
+  return (
+    <View role="menu" aria-label={label}>
+      {items.filter(Boolean).map(({icon: Icon, ...item}) => {
+        const color = item.isDangerous ? colors.danger : colors.text;
+        return (
+          <Pressable
+            key={item.label}
+            role="menuitem"
+            aria-label={item.label}
+            disabled={item.disabled}
+            onPress={() => {
+              onSelect?.();
+              item.onPress();
+            }}
+            style={({pressed, hovered}) => [
+              styles.item,
+              (pressed || hovered) && styles.touched,
+              item.disabled && styles.disabled,
+            ]}>
+            <Icon size={20} strokeWidth={1.75} color={color} aria-hidden />
+            <Label color={color}>{item.label}</Label>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export default function Menu({label, anchor, items, onClose}) {
   return (
     <Popover
       label={label}
@@ -20,31 +50,7 @@ export default function Menu({label, anchor, items, onClose, children}) {
       width={240}
       onClose={onClose}
       style={styles.menu}>
-      <View role="menu" aria-label={label}>
-        {items.filter(Boolean).map(({icon: Icon, ...item}) => {
-          const ink = item.isDangerous ? colors.danger : colors.text;
-          return (
-            <Pressable
-              key={item.label}
-              role="menuitem"
-              aria-label={item.label}
-              disabled={item.disabled}
-              onPress={() => {
-                onClose();
-                item.onPress();
-              }}
-              style={({pressed, hovered}) => [
-                styles.item,
-                (pressed || hovered) && styles.touched,
-                item.disabled && styles.disabled,
-              ]}>
-              <Icon size={20} strokeWidth={1.75} color={ink} aria-hidden />
-              <Label color={ink}>{item.label}</Label>
-            </Pressable>
-          );
-        })}
-      </View>
-      {children}
+      <MenuItems label={label} items={items} onSelect={onClose} />
     </Popover>
   );
 }

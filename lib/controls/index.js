@@ -6,7 +6,7 @@ export {default as Field} from './Field';
 export {default as Label} from './Label';
 export {default as LabelledRow} from './LabelledRow';
 export {default as Mark} from './Mark';
-export {default as Menu} from './Menu';
+export {default as Menu, MenuItems} from './Menu';
 export {default as Page, usePagePadding} from './Page';
 export {default as PassThrough} from './PassThrough';
 export {default as Popover} from './Popover';

@@ -51,7 +51,18 @@ export const sliceColumn = (column, from, to = Infinity) =>
     return length > 0 ? {...exposure, frame, length, isKey} : [];
   });
 
-export const blankFrames = (column, from, to) => [
-  ...sliceColumn(column, 1, from - 1),
-  ...sliceColumn(column, to + 1),
-];
+export const shiftExposures = (exposures, frameOffset) =>
+  exposures.map((exposure) => ({
+    ...exposure,
+    frame: exposure.frame + frameOffset,
+  }));
+
+const isSameExposure = (first, second) =>
+  first.frame === second.frame &&
+  first.length === second.length &&
+  first.drawingId === second.drawingId &&
+  first.isKey === second.isKey;
+
+export const isSameColumn = (first, second) =>
+  first.length === second.length &&
+  first.every((exposure, index) => isSameExposure(exposure, second[index]));

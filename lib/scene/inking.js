@@ -1,4 +1,4 @@
-import {newDrawing} from './exposing';
+import {addDrawing} from './exposing';
 import {chainEdits} from './patch';
 import {drawingIn, strokesOf} from './queries';
 import {makeStroke} from './records';
@@ -13,7 +13,7 @@ function inkOnTop(scene, cell, fields) {
 
 export const addStroke = (scene, cell, fields) =>
   chainEdits(scene, [
-    (edited) => (drawingIn(edited, cell) ? null : newDrawing(edited, cell)),
+    (edited) => (drawingIn(edited, cell) ? null : addDrawing(edited, cell)),
     (edited) => inkOnTop(edited, cell, fields),
   ]);
 

@@ -4,7 +4,7 @@ import {boundsOfStrokes, centreOf} from '../ink/bounds';
 import {pointBetween} from '../ink/measure';
 import {slide} from '../ink/placement';
 import {indexFrom} from './column';
-import {newDrawing} from './exposing';
+import {addDrawing} from './exposing';
 import {chainEdits} from './patch';
 import {returnToPegs, shiftDrawing} from './pegging';
 import {exposureIn, requireInk} from './queries';
@@ -50,7 +50,7 @@ export default function placeBetween(scene, cell) {
   const target = pointBetween(...centres, share);
   return chainEdits(scene, [
     (edited) =>
-      exposureIn(edited, cell) === before ? newDrawing(edited, cell) : null,
+      exposureIn(edited, cell) === before ? addDrawing(edited, cell) : null,
     ...drawingIds.flatMap((id, index) => [
       (edited) => returnToPegs(edited, id),
       (edited) => shiftDrawing(edited, id, slide(centres[index], target)),

@@ -2,7 +2,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 
 import {Button, Choice, Label, Popover, useAnchor} from '../../controls';
 import {floating} from '../../controls/theme';
-import {nextDrawing} from '../../scene/exposing';
+import {addNextDrawing} from '../../scene/exposing';
 import {useEditor, useKeys, useSetting} from '../session';
 
 const STEPS = [
@@ -17,7 +17,7 @@ export default function NextDrawingButton({isCompact}) {
   const {ref, anchor, open, close} = useAnchor();
   const addDrawing = () =>
     editor.edit('next drawing', (scene, cell) =>
-      nextDrawing(scene, cell, step.value),
+      addNextDrawing(scene, cell, step.value),
     );
 
   useKeys({n: addDrawing});
