@@ -64,6 +64,11 @@ export function writeExposures(scene, levelId, exposures, minFrameCount) {
   });
 }
 
+export const setHold = (scene, cell, length) =>
+  writeExposures(scene, cell.levelId, [
+    {...requireExposure(scene, cell), length},
+  ]);
+
 // Counts from cell.frame inclusive. Returns 0 for a blank cell.
 function countRemainingFrames(scene, cell) {
   const exposure = exposureIn(scene, cell);

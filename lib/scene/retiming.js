@@ -8,6 +8,7 @@ import {
   requireExposure,
   setColumn,
   setColumnAndPush,
+  setHold,
   writeExposures,
 } from './exposing';
 import {exposureIn} from './queries';
@@ -22,15 +23,24 @@ function getLastFreeFrame(scene, cell) {
   return Math.min((next?.frame ?? Infinity) - 1, scene.project.frameCount);
 }
 
-export const setHold = (scene, cell, length) =>
-  writeExposures(scene, cell.levelId, [
-    {...requireExposure(scene, cell), length},
-  ]);
+// Returns the frames of the exposure at `cell` up to frameCount, or null for a
+// blank cell.
+export function getExposureRange(scene, cell) {
+  const exposure = exposureIn(scene, cell);
+  if (!exposure) return null;
+  const to = Math.min(lastFrameOf(exposure), scene.project.frameCount);
+  return {from: exposure.frame, to};
+}
 
-// lastFrame is clamped so that the exposure keeps at least one frame.
-export function moveExposureEnd(scene, cell, lastFrame) {
-  const {frame} = requireExposure(scene, cell);
-  return setHold(scene, cell, Math.max(lastFrame - frame + 1, 1));
+// Moves the hold's last visible frame by frameOffset, keeping at least one
+// frame. The selection stays inside the hold.
+export function resizeHold(scene, cell, frameOffset) {
+  const range = getExposureRange(scene, cell);
+  if (!range || frameOffset === 0) return null;
+  const lastFrame = Math.max(range.to + frameOffset, range.from);
+  const patch = setHold(scene, cell, lastFrame - range.from + 1);
+  const goTo = {...cell, frame: Math.min(cell.frame, lastFrame)};
+  return patch && {...patch, goTo};
 }
 
 // firstFrame is clamped so that every exposure keeps at least one frame. The
@@ -50,28 +60,26 @@ export function moveExposureStart(scene, cell, firstFrame) {
   ) {
     column[index - 1] = {...previous, length: frame - previous.frame};
   }
-  return setColumn(scene, cell.levelId, column);
+  const patch = setColumn(scene, cell.levelId, column);
+  return patch && {...patch, goTo: {...cell, frame}};
 }
 
-// On an exposed cell, adds one frame to the visible part of its hold. On a blank
-// cell, extends the previous exposure to that cell.
+// On an exposed cell, adds one frame to its hold. On a blank cell, extends the
+// previous exposure to that cell.
 export function extendHold(scene, cell) {
-  const exposure = exposureIn(scene, cell);
-  if (exposure) {
-    const lastFrame = Math.min(lastFrameOf(exposure), scene.project.frameCount);
-    return moveExposureEnd(scene, cell, lastFrame + 1);
-  }
+  if (exposureIn(scene, cell)) return resizeHold(scene, cell, 1);
   const column = scene.columns[cell.levelId];
   const previous = column[indexFrom(column, cell.frame) - 1];
   if (!previous) return null;
-  return moveExposureEnd(scene, {...cell, frame: previous.frame}, cell.frame);
+  const length = cell.frame - previous.frame + 1;
+  return writeExposures(scene, cell.levelId, [{...previous, length}]);
 }
 
 // Extends the hold up to the next exposure or, without one, to frameCount.
 export function holdToEnd(scene, cell) {
-  const lastFrame = getLastFreeFrame(scene, cell);
-  if (lastFrameOf(requireExposure(scene, cell)) >= lastFrame) return null;
-  return moveExposureEnd(scene, cell, lastFrame);
+  const {frame, length} = requireExposure(scene, cell);
+  const maxLength = getLastFreeFrame(scene, cell) - frame + 1;
+  return maxLength > length ? setHold(scene, cell, maxLength) : null;
 }
 
 // Removes the blank frames around `cell` by shifting all later exposures.
