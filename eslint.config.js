@@ -11,7 +11,7 @@ const layers = {
   storage: ['scene', 'ink', 'services'],
   paint: ['scene', 'ink'],
   editor: ['scene', 'ink', 'tools', 'services'],
-  export: ['paint', 'scene', 'services'],
+  export: ['paint', 'scene', 'ink', 'services'],
   controls: [],
   screens: [
     'ink',

@@ -1,9 +1,11 @@
 import App from '../App';
 import {colors} from '../lib/controls/theme';
-import {files, projectStore} from './services';
+import {files, photoLibrary, projectStore} from './services';
 
 const styles = {
   bar: {
+    display: 'flex',
+    gap: 12,
     padding: 6,
     font: '13px IBMPlexSans-Regular',
     background: colors.caution,
@@ -15,14 +17,28 @@ function setDiskFull({target: {checked}}) {
   files.free = checked ? 0 : Infinity;
 }
 
+function setPhotosDenied({target: {checked}}) {
+  photoLibrary.isDenied = checked;
+}
+
 export default function Sandbox({services}) {
   return (
     <>
       <App services={services} />
-      <label htmlFor="disk-full" style={styles.bar}>
-        <input id="disk-full" type="checkbox" onChange={setDiskFull} /> Disk
-        full
-      </label>
+      <div style={styles.bar}>
+        <label htmlFor="disk-full">
+          <input id="disk-full" type="checkbox" onChange={setDiskFull} /> Disk
+          full
+        </label>
+        <label htmlFor="photos-denied">
+          <input
+            id="photos-denied"
+            type="checkbox"
+            onChange={setPhotosDenied}
+          />{' '}
+          Photos denied
+        </label>
+      </div>
     </>
   );
 }

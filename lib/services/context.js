@@ -14,7 +14,16 @@ import {createContext, use} from 'react';
 // documents      the user's own files; dismissing the system's dialog is no error:
 //   open(take)                 `take` is given the chosen {size, read(position, length)}
 //   save(name, fill)           `fill` is given a function that appends bytes
-// sharing        send({uri, name, mimeType, anchor}) hands a file to the user
+// sharing        a file is {path, uri, name, mimeType, anchor}:
+//   send(file)                 the platform's default: the share sheet, or a download
+//   canShare(file), shareFile(file), saveFile(file), savesByDownload
+// photoLibrary   canSave(file); saveFile(file), which may raise PhotoAccessDenied
+// zip            usesTempFiles; writeArchive(entries, context), from an async
+//                iterable of {name, bytes} and an export context
+// frameEncoder   usesTempFiles; a video is {width, height, fps, frameCount}:
+//   getSupportedSize(video)    the padded {width, height}, or null if too large
+//   encodeVideo(images, video, context)   from an async iterable of
+//                              {surface, dirtyRect, length}
 // surfaces       make(width, height) a CPU Skia surface; encodePng(surface)
 // SurfaceView    shows a surface. Its ref has show(surface, damage), and
 //                slip(matrix), which moves what is shown until the next show

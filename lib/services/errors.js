@@ -11,3 +11,11 @@ export class NewerDatabase extends Error {
     );
   }
 }
+
+export class PhotoAccessDenied extends Error {
+  constructor() {
+    super(
+      'Threepeg is not allowed to add to Photos. You can allow it in the device’s settings.',
+    );
+  }
+}

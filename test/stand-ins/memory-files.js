@@ -21,12 +21,13 @@ export default function createMemoryFiles() {
 
     async stream(path, fill) {
       await files.write(path, new Uint8Array(0));
-      await fill((bytes) => {
-        const before = contents.get(path);
-        const joined = new Uint8Array(before.length + bytes.length);
-        joined.set(before);
-        joined.set(bytes, before.length);
-        return files.write(path, joined);
+      await fill((bytes, position = contents.get(path).length) => {
+        const previous = contents.get(path);
+        const length = Math.max(previous.length, position + bytes.length);
+        const updated = new Uint8Array(length);
+        updated.set(previous);
+        updated.set(bytes, position);
+        return files.write(path, updated);
       });
     },
 

@@ -25,7 +25,10 @@ function explain(error) {
 async function stream(path, fill) {
   const writable = await (await fileAt(path, {create: true})).createWritable();
   try {
-    await fill((bytes) => writable.write(bytes));
+    // `position` is for the MP4 muxer, which goes back to write its index.
+    await fill((data, position) =>
+      writable.write({type: 'write', data, position}),
+    );
     await writable.close();
   } catch (error) {
     // An open stream would keep the file from being removed.

@@ -2,12 +2,15 @@ import openSqlProjectStore from '../../storage/project-store';
 import settingsStore from '../../storage/settings-store';
 import documents from './documents';
 import files from './files';
+import frameEncoder from './frame-encoder';
 import keys from './keys';
 import PenView from './PenView';
+import photoLibrary from './photo-library';
 import sharing from './sharing';
 import openSqlDriver from './sql-driver';
 import surfaces from './surfaces';
 import SurfaceView from './SurfaceView';
+import zip from './zip';
 
 export default {
   openProjectStore: () => openSqlProjectStore(openSqlDriver()),
@@ -17,6 +20,9 @@ export default {
   keys,
   sharing,
   surfaces,
+  photoLibrary,
+  frameEncoder,
+  zip,
   PenView,
   SurfaceView,
 };

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand';
 
 import openLibrary from '../../editor/library';
+import {removeOldExports} from '../../export/job';
 import createPainter from '../../paint/painter';
 import {openSettings} from '../../storage/settings';
 import createThumbnails from '../library/thumbnails';
@@ -15,6 +16,8 @@ async function open(services) {
       settingsSave.setState({saveError}),
     ),
   ]);
+  // Only after the store has opened: a second tab must not remove the first's export.
+  removeOldExports(services.files);
   return {
     library,
     settings,

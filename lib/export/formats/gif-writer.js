@@ -1,0 +1,108 @@
+import {AlphaType, ColorType} from '@shopify/react-native-skia';
+import {GIFEncoder} from 'gifenc';
+
+import {findNearestIndex, TRANSPARENT_INDEX} from './gif-palette';
+
+const ROWS_PER_READ = 64;
+const MAX_DELAY = 0xffff;
+const DISPOSAL_KEEP = 1;
+// A frame must cover at least one pixel, even if nothing changed.
+const MIN_RECT = [0, 0, 1, 1];
+// A frame's left and top follow its 8-byte control extension and a separator.
+const POSITION_OFFSET = 9;
+
+// Returns one 0xAABBGGRR value per pixel.
+function readPixels(surface, [left, top, right, bottom]) {
+  const {buffer, byteOffset, byteLength} = surface
+    .getCanvas()
+    .readPixels(left, top, {
+      width: right - left,
+      height: bottom - top,
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Premul,
+    });
+  return new Int32Array(buffer, byteOffset, byteLength / 4);
+}
+
+// gifenc writes every frame at (0, 0).
+function setFramePosition(frameBytes, left, top) {
+  const view = new DataView(frameBytes.buffer, POSITION_OFFSET);
+  view.setUint16(0, left, true);
+  view.setUint16(2, top, true);
+}
+
+// Streams a looping GIF to `append(bytes)`. Each frame holds only changed pixels.
+export default function createGifWriter({width, height}, palette, append) {
+  const encoder = GIFEncoder();
+  // Palette indices by 0xBBGGRR, filled on demand. 0 means not yet computed.
+  const indexByColor = new Uint8Array(2 ** 24);
+  const displayedIndices = new Uint8Array(width * height);
+  let isFirstFrame = true;
+
+  // Runs per pixel without a JIT, so it makes no call for a colour already seen.
+  function diffPixels(pixels, [left, top, right, bottom], changedIndices) {
+    let sourceOffset = 0;
+    for (let y = top; y < bottom; y++) {
+      const rowEnd = y * width + right;
+      for (let offset = y * width + left; offset < rowEnd; offset++) {
+        const bgr = pixels[sourceOffset] & 0xffffff;
+        let index = indexByColor[bgr];
+        if (index === 0) {
+          index = findNearestIndex(palette, bgr);
+          indexByColor[bgr] = index;
+        }
+        if (index !== displayedIndices[offset]) {
+          displayedIndices[offset] = index;
+          changedIndices[sourceOffset] = index;
+        }
+        sourceOffset++;
+      }
+    }
+  }
+
+  // Returns the rectangle's palette indices, TRANSPARENT_INDEX where unchanged.
+  function diffRect(surface, [left, top, right, bottom]) {
+    const changedIndices = new Uint8Array((right - left) * (bottom - top));
+    for (let y = top; y < bottom; y += ROWS_PER_READ) {
+      const strip = [left, y, right, Math.min(y + ROWS_PER_READ, bottom)];
+      const output = changedIndices.subarray((y - top) * (right - left));
+      diffPixels(readPixels(surface, strip), strip, output);
+    }
+    return changedIndices;
+  }
+
+  function drainEncoder() {
+    const bytes = encoder.bytes();
+    encoder.stream.reset();
+    return bytes;
+  }
+
+  function writeFrame(surface, rect, delay) {
+    const [left, top, right, bottom] = rect;
+    encoder.writeFrame(diffRect(surface, rect), right - left, bottom - top, {
+      palette: isFirstFrame ? palette : null,
+      delay: delay * 10,
+      transparent: !isFirstFrame,
+      transparentIndex: TRANSPARENT_INDEX,
+      dispose: DISPOSAL_KEEP,
+    });
+    const bytes = drainEncoder();
+    if (!isFirstFrame) setFramePosition(bytes, left, top);
+    isFirstFrame = false;
+    return append(bytes);
+  }
+
+  return {
+    // `delay` is in centiseconds. The longest possible hold is under 2 × MAX_DELAY.
+    async writeImage({surface, dirtyRect}, delay) {
+      const extraDelay = delay > MAX_DELAY ? Math.floor(delay / 2) : 0;
+      await writeFrame(surface, dirtyRect ?? MIN_RECT, delay - extraDelay);
+      if (extraDelay > 0) await writeFrame(surface, MIN_RECT, extraDelay);
+    },
+
+    writeTrailer() {
+      encoder.finish();
+      return append(drainEncoder());
+    },
+  };
+}

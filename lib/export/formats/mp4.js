@@ -1,0 +1,52 @@
+import {splitProgressWithWriter} from '../context';
+import {renderFrames} from '../pipeline';
+import {estimatePngBytes} from './png';
+
+// Fitted to line drawings; bench/export.bench.js prints estimated and real sizes.
+const BYTES_PER_FILE = 2000;
+const BYTES_PER_BLANK_PIXEL = 0.0002;
+const BYTES_PER_LINE_PIXEL = 3;
+// Every FrameEncoder targets 0.15 bits per pixel.
+const TARGET_BYTES_PER_PIXEL = 0.15 / 8;
+
+function estimateTempBytes(plan) {
+  const imageCount = plan.segments.length;
+  const lengthPerImage = plan.lineLength.inFrames / plan.frameCount;
+  return estimatePngBytes(plan, imageCount, lengthPerImage * imageCount);
+}
+
+export default {
+  label: 'MP4',
+  suffix: '.mp4',
+  mimeType: 'video/mp4',
+  transparent: false,
+
+  getSupportedSize: ({width, height}, fps, {frameEncoder}) =>
+    frameEncoder.getSupportedSize({width, height, fps}),
+
+  estimateSize(plan, {frameEncoder}) {
+    const pixelCount = plan.width * plan.height * plan.frameCount;
+    const fileBytes =
+      BYTES_PER_FILE +
+      pixelCount * BYTES_PER_BLANK_PIXEL +
+      plan.lineLength.inHolds * plan.renderScale * BYTES_PER_LINE_PIXEL;
+    // A hardware encoder may use its whole bit rate even on simple content.
+    const maxBytes = Math.max(fileBytes, pixelCount * TARGET_BYTES_PER_PIXEL);
+    const tempBytes = frameEncoder.usesTempFiles ? estimateTempBytes(plan) : 0;
+    return {fileBytes, peakBytes: maxBytes + tempBytes};
+  },
+
+  writeFile(plan, context) {
+    const {scene, width, height, frameCount} = plan;
+    const {frameEncoder} = context.services;
+    const [renderContext, encoderContext] = splitProgressWithWriter(
+      context,
+      frameEncoder,
+    );
+    return frameEncoder.encodeVideo(
+      renderFrames(plan, renderContext),
+      {width, height, frameCount, fps: scene.project.fps},
+      encoderContext,
+    );
+  },
+};

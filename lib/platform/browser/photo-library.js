@@ -1,0 +1,2 @@
+// Browsers have no access to the photo library.
+export default {canSave: () => false};

@@ -1,0 +1,57 @@
+import {View} from 'react-native';
+
+import {Button, Label, ProgressBar} from '../../controls';
+import {colors, row} from '../../controls/theme';
+import {isOutOfStorage} from '../../export/job';
+import formatBytes from './format-bytes';
+import OutputActions from './OutputActions';
+
+const styles = {
+  row: {...row, gap: 12},
+  details: {flex: 1, gap: 4},
+};
+
+function Progress({job, onCancel}) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.details}>
+        <Label>{`Exporting… ${Math.round(job.progress * 100)}%`}</Label>
+        <ProgressBar label="Exporting" progress={job.progress} />
+      </View>
+      <Button label="Cancel" tone="lit" onPress={onCancel} />
+    </View>
+  );
+}
+
+function Failure({job, onRetry}) {
+  const [title, message] = isOutOfStorage(job)
+    ? [
+        job.error,
+        `This export needs at least ${formatBytes(job.requiredBytes)} free. Free some space, lower the scale or export fewer frames.`,
+      ]
+    : ['Export failed', job.error];
+  return (
+    <View style={styles.row}>
+      <View accessible role="alert" style={styles.details}>
+        <Label as="strong" color={colors.danger}>
+          {title}
+        </Label>
+        <Label as="caption">{message}</Label>
+      </View>
+      <Button label="Retry" tone="lit" onPress={onRetry} />
+    </View>
+  );
+}
+
+export default function JobStatus({job, onCancel, onRetry}) {
+  switch (job.status) {
+    case 'done':
+      return <OutputActions key={job.id} job={job} />;
+    case 'failed':
+      return <Failure job={job} onRetry={onRetry} />;
+    case 'cancelled':
+      return <Label role="status">Export cancelled.</Label>;
+    default:
+      return <Progress job={job} onCancel={onCancel} />;
+  }
+}
