@@ -8,6 +8,7 @@ export const colors = {
   accentWash: '#d9e8ef',
   text: '#222222',
   caption: '#555555',
+  dimmedText: '#62696d',
   onDark: '#ffffff',
   rule: '#dddddd',
   edge: '#868e92',

@@ -3,13 +3,8 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import {Button, Choice, Label, Popover, useAnchor} from '../../controls';
 import {floating} from '../../controls/theme';
 import {addNextDrawing} from '../../scene/exposing';
+import drawingSteps from '../drawing-steps';
 import {useEditor, useKeys, useSetting} from '../session';
-
-const STEPS = [
-  {value: 1, label: 'Ones'},
-  {value: 2, label: 'Twos'},
-  {value: 3, label: 'Threes'},
-];
 
 export default function NextDrawingButton({isCompact}) {
   const editor = useEditor();
@@ -43,7 +38,7 @@ export default function NextDrawingButton({isCompact}) {
           <Label as="caption">Animate on</Label>
           <Choice
             label="Animate on"
-            options={STEPS}
+            options={drawingSteps}
             value={step.value}
             onChange={pickStep}
           />
