@@ -26,21 +26,25 @@ function readDescription(json) {
   return description;
 }
 
-// The bytes of scene.json, and each drawing's path by its id.
+// Returns a Map from level id to that level's drawings, sorted by number.
+function groupDrawingsByLevel({levels, drawings}) {
+  const groups = new Map(Object.keys(levels).map((levelId) => [levelId, []]));
+  const sorted = Object.values(drawings).sort((a, b) => a.number - b.number);
+  for (const drawing of sorted) groups.get(drawing.levelId).push(drawing);
+  return groups;
+}
+
+// Returns the bytes of scene.json and a Map from drawing id to entry path.
 export function encodeScene(scene) {
   const paths = new Map();
-  const drawings = Object.values(scene.drawings).sort(
-    (a, b) => a.number - b.number,
-  );
-  const levels = levelsInOrder(scene).map((level, index) => ({
+  const drawingsByLevel = groupDrawingsByLevel(scene);
+  const levels = levelsInOrder(scene).map((level, levelIndex) => ({
     ...level,
-    drawings: drawings
-      .filter(({levelId}) => levelId === level.id)
-      .map((drawing) => {
-        const file = `drawings/${index}-${drawing.number}.json`;
-        paths.set(drawing.id, file);
-        return {...drawing, file};
-      }),
+    drawings: drawingsByLevel.get(level.id).map((drawing) => {
+      const file = `drawings/${levelIndex}-${drawing.number}.json`;
+      paths.set(drawing.id, file);
+      return {...drawing, file};
+    }),
     exposures: scene.columns[level.id].map((exposure) => ({
       ...exposure,
       drawing: scene.drawings[exposure.drawingId].number,

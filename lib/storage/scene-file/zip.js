@@ -10,6 +10,9 @@ const DEFLATED = 8;
 const TRIP_BYTES = 2 ** 18;
 // Deflate can swell a thousandfold, so an entry that lies about its size is caught a step in.
 const INFLATE_STEP_BYTES = 2 ** 15;
+// fflate buffers input after the final block in quadratic time. A valid stream
+// produces output at least once per stored block, which is at most 64 KiB.
+const MAX_BYTES_WITHOUT_OUTPUT = 2 ** 17;
 
 const lengthOf = (chunks) => chunks.reduce((sum, {length}) => sum + length, 0);
 
@@ -40,23 +43,32 @@ function readingAhead({size, read}) {
   };
 }
 
-function inflate(packed, size) {
-  const bytes = new Uint8Array(size);
-  let filled = 0;
+// Throws DamagedFile if `compressed` is malformed or inflates to more than `declaredSize` bytes.
+function inflateEntry(compressed, declaredSize) {
+  const output = new Uint8Array(declaredSize);
+  let outputLength = 0;
+  let inputOffset = 0;
+  let inputOffsetAtLastOutput = 0;
   const inflater = new Inflate((chunk) => {
-    // Throws if there is more than the directory said.
-    bytes.set(chunk, filled);
-    filled += chunk.length;
+    if (chunk.length === 0) return;
+    // Throws RangeError past declaredSize.
+    output.set(chunk, outputLength);
+    outputLength += chunk.length;
+    inputOffsetAtLastOutput = inputOffset;
   });
-  try {
-    for (let at = 0; at < packed.length; at += INFLATE_STEP_BYTES) {
-      const end = at + INFLATE_STEP_BYTES;
-      inflater.push(packed.subarray(at, end), end >= packed.length);
+  while (inputOffset < compressed.length) {
+    if (inputOffset - inputOffsetAtLastOutput > MAX_BYTES_WITHOUT_OUTPUT)
+      throw new DamagedFile();
+    const endOffset = inputOffset + INFLATE_STEP_BYTES;
+    const isFinal = endOffset >= compressed.length;
+    try {
+      inflater.push(compressed.subarray(inputOffset, endOffset), isFinal);
+    } catch {
+      throw new DamagedFile();
     }
-  } catch {
-    throw new DamagedFile();
+    inputOffset = endOffset;
   }
-  return bytes.subarray(0, filled);
+  return output.subarray(0, outputLength);
 }
 
 async function unpack(file, entry) {
@@ -74,7 +86,7 @@ async function unpack(file, entry) {
   // No packer doubles its input, so the limits on size bound what is read too.
   if (packedSize > 2 * size + 64) throw new DamagedFile();
   const packed = await readPacked(file, entry);
-  const bytes = method === STORED ? packed : inflate(packed, size);
+  const bytes = method === STORED ? packed : inflateEntry(packed, size);
   if (bytes.length !== size || crc32(bytes) >>> 0 !== checksum)
     throw new DamagedFile();
   return bytes;
