@@ -2,7 +2,7 @@ import {createStore} from 'zustand';
 
 import copyScene from '../scene/copy-scene';
 import {copyStrokes, makeScene} from '../scene/records';
-import {nameOfCopy} from '../scene/scene-names';
+import {getCopyName} from '../scene/scene-names';
 import createEditor from './editor';
 
 const newestFirst = (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt);
@@ -85,7 +85,7 @@ export default async function openLibrary(projectStore) {
     async duplicate(id, onProgress) {
       const {store: open, readInk} = await editorOf(id);
       const {scene} = open.getState();
-      const name = nameOfCopy(listed(), scene.project.name);
+      const name = getCopyName(listed(), scene.project.name);
       const {copy, drawingCopies} = copyScene(scene, name);
       const drawingIds = Object.keys(drawingCopies);
       return add(copy, async (saveStrokes) => {
