@@ -1,0 +1,18 @@
+import {applyPatch} from '../../lib/scene/patch';
+import {cellAt} from './scenes';
+
+// Each function returns the edited scene. A null patch changes nothing.
+
+export const editScene = (scene, makePatch, ...args) =>
+  applyPatch(scene, makePatch(scene, ...args) ?? {});
+
+// Applies makePatch(scene, cell, ...args) at `frame` of the bottom level.
+export const editCell = (scene, makePatch, frame, ...args) =>
+  editScene(scene, makePatch, cellAt(scene, frame), ...args);
+
+// Applies makePatch(scene, levelId, ...args) to the bottom level.
+export const editLevel = (scene, makePatch, ...args) =>
+  editScene(scene, makePatch, cellAt(scene, 1).levelId, ...args);
+
+export const withFrameCount = (scene, frameCount) =>
+  applyPatch(scene, {project: {...scene.project, frameCount}});
