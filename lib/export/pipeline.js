@@ -9,6 +9,12 @@ import createRenderer from './renderer';
 const MAX_PENDING_PNG_COUNT = 3;
 const MAX_PENDING_PIXEL_COUNT = 2 ** 25;
 
+// For a promise that is awaited later, or never if the export ends first.
+function suppressUnhandledRejection(promise) {
+  promise.catch(() => {});
+  return promise;
+}
+
 // A held drawing keeps the same strokes array, by which the renderer knows it is unchanged.
 function loadStrokes(cels, previousCels, readStrokes) {
   const heldStrokes = new Map(
@@ -26,11 +32,18 @@ function loadStrokes(cels, previousCels, readStrokes) {
 async function* renderImages(plan, context, items, getCels) {
   const {services, readStrokes, signal, onProgress} = context;
   const renderer = createRenderer(plan, services.surfaces);
-  let cels = [];
+  let nextCels = null;
   try {
     for (const [index, item] of items.entries()) {
-      cels = await loadStrokes(getCels(item), cels, readStrokes);
+      const cels = await (nextCels ??
+        loadStrokes(getCels(item), [], readStrokes));
       throwIfAborted(signal);
+      // The database reads the next image's strokes while this one is rendered.
+      if (index + 1 < items.length) {
+        nextCels = suppressUnhandledRejection(
+          loadStrokes(getCels(items[index + 1]), cels, readStrokes),
+        );
+      }
       const dirtyRect = renderer.renderCels(cels);
       yield {...item, surface: renderer.surface, dirtyRect};
       onProgress((index + 1) / items.length);
@@ -67,9 +80,7 @@ export async function* encodePngs(images, surfaces) {
   for await (const image of images) {
     const {surface} = image;
     const result = surfaces.encodePng(surface).then((png) => ({...image, png}));
-    // A rejection is thrown when the result is dequeued, not reported as unhandled before.
-    result.catch(() => {});
-    queue.push(result);
+    queue.push(suppressUnhandledRejection(result));
     const pixelCount = surface.width() * surface.height();
     if (
       queue.length === MAX_PENDING_PNG_COUNT ||

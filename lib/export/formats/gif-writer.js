@@ -24,6 +24,24 @@ function readPixels(surface, [left, top, right, bottom]) {
   return new Int32Array(buffer, byteOffset, byteLength / 4);
 }
 
+// Writes each changed pixel's palette index to both index arrays. Hermes has no
+// JIT, so the lookup is called once per run of equal pixels, not once per pixel.
+function diffRow(pixels, displayedIndices, changedIndices, getPaletteIndex) {
+  const {length} = pixels;
+  let runPixel = pixels[0];
+  let paletteIndex = getPaletteIndex(runPixel);
+  for (let x = 0; x < length; x++) {
+    if (pixels[x] !== runPixel) {
+      runPixel = pixels[x];
+      paletteIndex = getPaletteIndex(runPixel);
+    }
+    if (paletteIndex !== displayedIndices[x]) {
+      displayedIndices[x] = paletteIndex;
+      changedIndices[x] = paletteIndex;
+    }
+  }
+}
+
 // gifenc writes every frame at (0, 0).
 function setFramePosition(frameBytes, left, top) {
   const view = new DataView(frameBytes.buffer, POSITION_OFFSET);
@@ -39,34 +57,28 @@ export default function createGifWriter({width, height}, palette, append) {
   const displayedIndices = new Uint8Array(width * height);
   let isFirstFrame = true;
 
-  // Runs per pixel without a JIT, so it makes no call for a colour already seen.
-  function diffPixels(pixels, [left, top, right, bottom], changedIndices) {
-    let sourceOffset = 0;
-    for (let y = top; y < bottom; y++) {
-      const rowEnd = y * width + right;
-      for (let offset = y * width + left; offset < rowEnd; offset++) {
-        const bgr = pixels[sourceOffset] & 0xffffff;
-        let index = indexByColor[bgr];
-        if (index === 0) {
-          index = findNearestIndex(palette, bgr);
-          indexByColor[bgr] = index;
-        }
-        if (index !== displayedIndices[offset]) {
-          displayedIndices[offset] = index;
-          changedIndices[sourceOffset] = index;
-        }
-        sourceOffset++;
-      }
-    }
+  function getPaletteIndex(pixel) {
+    const bgr = pixel & 0xffffff;
+    indexByColor[bgr] ||= findNearestIndex(palette, bgr);
+    return indexByColor[bgr];
   }
 
   // Returns the rectangle's palette indices, TRANSPARENT_INDEX where unchanged.
   function diffRect(surface, [left, top, right, bottom]) {
-    const changedIndices = new Uint8Array((right - left) * (bottom - top));
-    for (let y = top; y < bottom; y += ROWS_PER_READ) {
-      const strip = [left, y, right, Math.min(y + ROWS_PER_READ, bottom)];
-      const output = changedIndices.subarray((y - top) * (right - left));
-      diffPixels(readPixels(surface, strip), strip, output);
+    const rowLength = right - left;
+    const changedIndices = new Uint8Array(rowLength * (bottom - top));
+    for (let stripTop = top; stripTop < bottom; stripTop += ROWS_PER_READ) {
+      const stripBottom = Math.min(stripTop + ROWS_PER_READ, bottom);
+      const pixels = readPixels(surface, [left, stripTop, right, stripBottom]);
+      for (let y = stripTop; y < stripBottom; y++) {
+        const offset = (y - stripTop) * rowLength;
+        diffRow(
+          pixels.subarray(offset, offset + rowLength),
+          displayedIndices.subarray(y * width + left),
+          changedIndices.subarray((y - top) * rowLength),
+          getPaletteIndex,
+        );
+      }
     }
     return changedIndices;
   }

@@ -8,33 +8,43 @@ import {
   VideoSampleSource,
 } from 'mediabunny';
 
-import createI420Buffer, {BT709} from './i420-buffer';
+import {BT709, convertToI420} from './i420';
 
 const BITS_PER_PIXEL = 0.15;
+// Scaling down keeps every line, so a small frame needs bits in proportion to its side, not its area.
+const BITS_PER_SIDE_PIXEL = 275;
 const MIN_SIDE = 16;
 const CHUNK_BYTES = 2 ** 20;
 
-const getQuality = ({width, height, fps}) =>
-  new Quality({bitrate: Math.ceil(width * height * fps * BITS_PER_PIXEL)});
+function getQuality({width, height, fps}) {
+  const bitsPerFrame = Math.max(
+    width * height * BITS_PER_PIXEL,
+    Math.sqrt(width * height) * BITS_PER_SIDE_PIXEL,
+  );
+  return new Quality({bitrate: Math.ceil(bitsPerFrame * fps)});
+}
 
 const padSide = (side) => Math.max(side + (side % 2), MIN_SIDE);
 
 async function addFrames(source, images, video, signal) {
   const {width, height, fps} = video;
-  const buffer = createI420Buffer(video);
+  const i420 = new Uint8Array(width * height * 1.5);
   let frameIndex = 0;
   for await (const {surface, dirtyRect, length} of images) {
-    if (dirtyRect) buffer.convertRect(surface.pixels(), dirtyRect);
+    if (dirtyRect) convertToI420(surface.pixels(), i420, video, dirtyRect);
     for (let repeat = 0; repeat < length; repeat++) {
       signal.throwIfAborted();
-      const sample = new VideoSample(buffer.bytes, {
-        format: 'I420',
-        codedWidth: width,
-        codedHeight: height,
-        colorSpace: BT709,
-        timestamp: frameIndex++ / fps,
-        duration: 1 / fps,
-      });
+      // Given bytes instead of a VideoFrame, VideoSample copies them twice.
+      const sample = new VideoSample(
+        new VideoFrame(i420, {
+          format: 'I420',
+          codedWidth: width,
+          codedHeight: height,
+          colorSpace: BT709,
+          timestamp: 0,
+        }),
+        {timestamp: frameIndex++ / fps, duration: 1 / fps},
+      );
       await source.add(sample).finally(() => sample.close());
     }
   }
