@@ -1,4 +1,5 @@
-import {ScrollView, View} from 'react-native';
+import {useState} from 'react';
+import {ActivityIndicator, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Appear from './Appear';
@@ -17,30 +18,51 @@ const styles = {
   },
   card: {...floating, width: '100%', maxWidth: 420, flexShrink: 1},
   content: {gap: 14, padding: 20, paddingBottom: 4},
-  actions: {
-    ...row,
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: INSET,
-    padding: 20,
-    paddingTop: 14,
-  },
+  footer: {gap: INSET, padding: 20, paddingTop: 14},
+  actions: {...row, flexWrap: 'wrap', justifyContent: 'flex-end', gap: INSET},
+  question: {flexGrow: 1, flexBasis: 100},
 };
 
-// `actions` are the props of the buttons that follow the closing one.
+function DiscardPrompt({onKeep, onDiscard}) {
+  return (
+    <View style={styles.actions}>
+      <Label as="strong" role="alert" style={styles.question}>
+        Discard what you typed?
+      </Label>
+      <Button label="Keep editing" onPress={onKeep} />
+      <Button label="Discard" tone="danger" onPress={onDiscard} />
+    </View>
+  );
+}
+
+// `actions` holds the props of the buttons after the close button. While `isBusy`,
+// the dialog cannot be closed; while `isDirty`, closing needs confirmation. The
+// prompt is inline because iOS cannot present a Modal while another is closing.
 export default function Dialog({
   title,
   message,
+  error,
+  isBusy = false,
+  isDirty = false,
   closeLabel = 'Cancel',
   onClose,
   actions = [],
   children,
 }) {
   const {top, bottom} = useSafeAreaInsets();
+  const [isConfirming, setConfirming] = useState(false);
+
+  function requestClose() {
+    if (isBusy) return;
+    if (isConfirming) setConfirming(false);
+    else if (isDirty) setConfirming(true);
+    else onClose?.();
+  }
+
   return (
-    <Overlay label={title} onClose={onClose} style={styles.scrim}>
+    <Overlay label={title} onClose={requestClose} style={styles.scrim}>
       <View style={[styles.centre, {marginTop: top, marginBottom: bottom}]}>
-        <Appear style={styles.card}>
+        <Appear style={styles.card} onAccessibilityEscape={requestClose}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
@@ -50,11 +72,42 @@ export default function Dialog({
             {message && <Label>{message}</Label>}
             {children}
           </ScrollView>
-          <View style={styles.actions}>
-            {onClose && <Button label={closeLabel} onPress={onClose} />}
-            {actions.map((action) => (
-              <Button key={action.label} tone="primary" {...action} />
-            ))}
+          <View style={styles.footer}>
+            {error && (
+              <Label as="error" role="alert">
+                {error}
+              </Label>
+            )}
+            {isConfirming ? (
+              <DiscardPrompt
+                onKeep={() => setConfirming(false)}
+                onDiscard={onClose}
+              />
+            ) : (
+              <View style={styles.actions}>
+                {isBusy && (
+                  <ActivityIndicator
+                    aria-label="Working"
+                    color={colors.accent}
+                  />
+                )}
+                {onClose && (
+                  <Button
+                    label={closeLabel}
+                    disabled={isBusy}
+                    onPress={requestClose}
+                  />
+                )}
+                {actions.map((action) => (
+                  <Button
+                    key={action.label}
+                    tone="primary"
+                    disabled={isBusy}
+                    {...action}
+                  />
+                ))}
+              </View>
+            )}
           </View>
         </Appear>
       </View>

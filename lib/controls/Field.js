@@ -1,3 +1,4 @@
+import {useId} from 'react';
 import {TextInput, View} from 'react-native';
 
 import Label, {LARGEST_TEXT_SCALE} from './Label';
@@ -13,7 +14,7 @@ const styles = {
     borderColor: colors.edge,
     backgroundColor: colors.paper,
   },
-  wrong: {borderColor: colors.danger},
+  invalid: {borderColor: colors.danger},
 };
 
 export default function Field({
@@ -24,6 +25,7 @@ export default function Field({
   style,
   ...props
 }) {
+  const errorId = useId();
   return (
     <View style={[styles.field, style]}>
       <Label as="caption" aria-hidden>
@@ -32,6 +34,8 @@ export default function Field({
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
+        aria-describedby={error ? errorId : undefined}
+        accessibilityHint={error || undefined}
         inputMode={inputMode}
         autoCorrect={false}
         autoComplete="off"
@@ -41,12 +45,12 @@ export default function Field({
         style={[
           inputMode === 'text' ? type.body : type.number,
           styles.input,
-          error && styles.wrong,
+          error && styles.invalid,
         ]}
         {...props}
       />
       {error && (
-        <Label as="error" role="alert">
+        <Label id={errorId} as="error" role="alert">
           {error}
         </Label>
       )}

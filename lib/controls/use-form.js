@@ -2,29 +2,35 @@ import {useState} from 'react';
 
 import {readTyped} from './typed-values';
 
-// Text fields with a schema each. A field's error shows once a submit has failed.
-export default function useForm(schemas, initial, onSubmit) {
-  const [texts, setTexts] = useState({});
-  const [hasFailed, setHasFailed] = useState(false);
+// Manages one text field per key of `schemas`. Errors are shown after the first invalid submit.
+export default function useForm(schemas, initialValues, onSubmit) {
+  const [editedTexts, setEditedTexts] = useState({});
+  const [areErrorsShown, setErrorsShown] = useState(false);
+  const names = Object.keys(schemas);
 
-  const textOf = (name) => texts[name] ?? String(initial[name]);
-  const read = (name) => readTyped(schemas[name], textOf(name));
+  const getInitialText = (name) => String(initialValues[name]);
+  const getText = (name) => editedTexts[name] ?? getInitialText(name);
+  const parseField = (name) => readTyped(schemas[name], getText(name));
 
-  function submit() {
-    const names = Object.keys(schemas);
-    if (names.some((name) => read(name).error)) setHasFailed(true);
-    else
-      onSubmit(
-        Object.fromEntries(names.map((name) => [name, read(name).value])),
-      );
+  function submitForm() {
+    if (names.some((name) => parseField(name).error)) {
+      setErrorsShown(true);
+      return;
+    }
+    onSubmit(
+      Object.fromEntries(names.map((name) => [name, parseField(name).value])),
+    );
   }
 
-  const field = (name) => ({
-    value: textOf(name),
-    error: hasFailed ? read(name).error : undefined,
-    onChangeText: (text) => setTexts((typed) => ({...typed, [name]: text})),
-    onSubmitEditing: submit,
+  const getFieldProps = (name) => ({
+    value: getText(name),
+    error: areErrorsShown ? parseField(name).error : undefined,
+    onChangeText: (text) =>
+      setEditedTexts((texts) => ({...texts, [name]: text})),
+    onSubmitEditing: submitForm,
   });
 
-  return {field, submit};
+  const isDirty = names.some((name) => getText(name) !== getInitialText(name));
+
+  return {getFieldProps, submitForm, isDirty};
 }

@@ -21,23 +21,31 @@ export default function SceneSettings({onClose}) {
   const project = useEditorState(({scene}) => scene.project);
   const [fps, setFps] = useState(project.fps);
   const [paperColor, setPaperColor] = useState(project.paperColor);
-  const {field, submit} = useForm(fields, project, (typed) => {
+
+  function saveSettings(values) {
     editor.edit('scene settings', (scene) => ({
-      project: {...scene.project, ...typed, fps, paperColor},
+      project: {...scene.project, ...values, fps, paperColor},
     }));
     onClose();
-  });
+  }
+
+  const {getFieldProps, submitForm, isDirty} = useForm(
+    fields,
+    project,
+    saveSettings,
+  );
   return (
     <Dialog
       title="Scene"
+      isDirty={isDirty}
       onClose={onClose}
-      actions={[{label: 'Save', onPress: submit}]}>
-      <Field label="Name" {...field('name')} />
+      actions={[{label: 'Save', onPress: submitForm}]}>
+      <Field label="Name" {...getFieldProps('name')} />
       <Field
         label="Length"
         unit="frames"
         inputMode="numeric"
-        {...field('frameCount')}
+        {...getFieldProps('frameCount')}
       />
       <LabelledRow label="Frames a second">
         <Choice

@@ -5,6 +5,7 @@ import {Choice, Dialog, Field, LabelledRow, useForm} from '../../controls';
 import {DEFAULT_PROJECT} from '../../scene/records';
 import {frameRateOptions, sceneFields} from '../scene-fields';
 import {useSetting} from '../session';
+import useAsyncAction from './use-async-action';
 
 const styles = {
   numbers: {flexDirection: 'row', gap: 10},
@@ -13,26 +14,37 @@ const styles = {
 
 export default function NewSceneSheet({name, onCreate, onClose}) {
   const [fps, setFps] = useState(useSetting('defaultFps').value);
-  const {field, submit} = useForm(
+  const {runAction, isBusy, error} = useAsyncAction(
+    onCreate,
+    'The scene could not be created.',
+  );
+  const {getFieldProps, submitForm, isDirty} = useForm(
     sceneFields,
     {...DEFAULT_PROJECT, name},
-    (fields) => onCreate({...fields, fps}),
+    (values) => runAction({...values, fps}),
   );
-  const number = (key) => ({
-    ...field(key),
+  const getNumberFieldProps = (fieldName) => ({
+    ...getFieldProps(fieldName),
     inputMode: 'numeric',
     style: styles.number,
   });
   return (
     <Dialog
       title="New Scene"
+      error={error}
+      isBusy={isBusy}
+      isDirty={isDirty}
       onClose={onClose}
-      actions={[{label: 'Create', onPress: submit}]}>
-      <Field label="Name" {...field('name')} />
+      actions={[{label: 'Create', onPress: submitForm}]}>
+      <Field label="Name" {...getFieldProps('name')} />
       <View style={styles.numbers}>
-        <Field label="Width" {...number('width')} />
-        <Field label="Height" {...number('height')} />
-        <Field label="Length" unit="frames" {...number('frameCount')} />
+        <Field label="Width" {...getNumberFieldProps('width')} />
+        <Field label="Height" {...getNumberFieldProps('height')} />
+        <Field
+          label="Length"
+          unit="frames"
+          {...getNumberFieldProps('frameCount')}
+        />
       </View>
       <LabelledRow label="Frames a second">
         <Choice

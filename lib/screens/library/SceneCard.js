@@ -7,10 +7,12 @@ import {countOf, formatDate} from '../words';
 import Thumbnail from './Thumbnail';
 
 const styles = {
-  face: {borderRadius: RADIUS, overflow: 'hidden'},
+  openButton: {borderRadius: RADIUS, overflow: 'hidden'},
   pressed: {opacity: 0.7},
-  words: {paddingVertical: 12, paddingLeft: 14, paddingRight: TARGET},
-  more: {position: 'absolute', right: 0, bottom: 10},
+  labels: {paddingVertical: 12, paddingLeft: 14, paddingRight: TARGET},
+  // A right-to-left name would otherwise align away from its caption.
+  name: {textAlign: 'left'},
+  menuButton: {position: 'absolute', right: 0, bottom: 10},
 };
 
 export default function SceneCard({project, width, menuItems, onOpen}) {
@@ -22,10 +24,10 @@ export default function SceneCard({project, width, menuItems, onOpen}) {
         role="button"
         aria-label={`Open ${name}`}
         onPress={onOpen}
-        style={({pressed}) => [styles.face, pressed && styles.pressed]}>
+        style={({pressed}) => [styles.openButton, pressed && styles.pressed]}>
         <Thumbnail project={project} />
-        <View style={styles.words}>
-          <Label as="heading" numberOfLines={1}>
+        <View style={styles.labels}>
+          <Label as="heading" numberOfLines={1} style={styles.name}>
             {name}
           </Label>
           <Label as="caption" numberOfLines={1}>
@@ -38,7 +40,7 @@ export default function SceneCard({project, width, menuItems, onOpen}) {
         label={`More for ${name}`}
         icon={Ellipsis}
         onPress={menu.open}
-        style={styles.more}
+        style={styles.menuButton}
       />
       {menu.anchor && (
         <Menu

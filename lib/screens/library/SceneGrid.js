@@ -1,42 +1,51 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
 
 import {usePagePadding} from '../../controls';
 import SceneCard from './SceneCard';
 
 const GAP = 20;
-const NARROWEST_CARD = 280;
+const MIN_CARD_WIDTH = 280;
 
 const styles = {gaps: {gap: GAP}};
 
-export default function SceneGrid({projects, menuItemsFor, onOpen}) {
+export default function SceneGrid({projects, getMenuItems, onOpen}) {
   const padding = usePagePadding();
   const {width: windowWidth} = useWindowDimensions();
-  // A desktop's scroll bar takes some of the window.
+  // Less than windowWidth where the scroll bar takes up space.
   const [contentWidth, setContentWidth] = useState(windowWidth);
   const margins = padding.paddingLeft + padding.paddingRight - GAP;
-  const columns = Math.max(
-    Math.floor((windowWidth - margins) / (NARROWEST_CARD + GAP)),
+  const columnCount = Math.max(
+    Math.floor((windowWidth - margins) / (MIN_CARD_WIDTH + GAP)),
     1,
   );
   const cardWidth =
-    (Math.min(contentWidth, windowWidth) - margins) / columns - GAP;
+    (Math.min(contentWidth, windowWidth) - margins) / columnCount - GAP;
+
+  // An added or renamed scene sorts first, which may be out of view.
+  const listRef = useRef(null);
+  const firstProjectId = projects[0].id;
+  useEffect(() => {
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  }, [firstProjectId]);
+
   return (
     <FlatList
-      key={columns}
+      ref={listRef}
+      key={columnCount}
       data={projects}
-      numColumns={columns}
+      numColumns={columnCount}
       initialNumToRender={4}
       maxToRenderPerBatch={1}
       windowSize={5}
       onContentSizeChange={(width) => setContentWidth(width)}
       contentContainerStyle={[padding, styles.gaps]}
-      columnWrapperStyle={columns > 1 ? styles.gaps : undefined}
+      columnWrapperStyle={columnCount > 1 ? styles.gaps : undefined}
       renderItem={({item}) => (
         <SceneCard
           project={item}
           width={cardWidth}
-          menuItems={menuItemsFor(item)}
+          menuItems={getMenuItems(item)}
           onOpen={() => onOpen(item)}
         />
       )}

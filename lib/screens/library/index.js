@@ -6,10 +6,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Cog from 'lucide-react-native/icons/settings';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {useStore} from 'zustand';
 
-import {Button, Dialog, Label, Page} from '../../controls';
+import {Button, Page} from '../../controls';
 import {floating} from '../../controls/theme';
 import {untitledName} from '../../scene/scene-names';
 import {useServices} from '../../services/context';
@@ -18,21 +18,13 @@ import {
   saveSceneFile,
   sceneFileName,
 } from '../../storage/scene-file';
-import RenameDialog from '../RenameDialog';
 import {useSession} from '../session';
+import DeleteDialog from './DeleteDialog';
+import EmptyState from './EmptyState';
 import NewSceneSheet from './NewSceneSheet';
+import RenameDialog from './RenameDialog';
 import SceneGrid from './SceneGrid';
 import useTask from './use-task';
-
-const styles = {
-  empty: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 20,
-    paddingBottom: 76,
-  },
-};
 
 export default function Library({onOpen, onSettings}) {
   const {library, thumbnails} = useSession();
@@ -40,68 +32,79 @@ export default function Library({onOpen, onSettings}) {
   const projects = useStore(library.store, (state) => state.projects);
   const isEmpty = projects.length === 0;
   const isNarrow = useWindowDimensions().width < 600;
-  const task = useTask();
-  const [{question, project}, ask] = useState({});
-  const close = () => ask({});
+  const {runTask, taskDialog} = useTask();
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
 
-  function answer(failed, work) {
-    close();
-    task.run({failed}, work);
+  const openEditor = async (id) => onOpen(await library.editorOf(id));
+
+  const createScene = async (fields) =>
+    openEditor(await library.create(fields));
+
+  async function renameScene(name) {
+    await library.rename(dialog.project.id, name);
+    closeDialog();
   }
 
-  const open = async (id) => onOpen(await library.editorOf(id));
+  async function deleteScene() {
+    await thumbnails.removeThumbnail(dialog.project.id);
+    await library.remove(dialog.project.id);
+    closeDialog();
+  }
 
-  const create = (fields) =>
-    answer('The scene could not be created', async () =>
-      open(await library.create(fields)),
+  const openScene = ({id}) =>
+    runTask({errorTitle: 'The scene could not be opened'}, () =>
+      openEditor(id),
     );
 
-  const rename = (name) =>
-    answer('The scene could not be renamed', () =>
-      library.rename(project.id, name),
-    );
-
-  const remove = () =>
-    answer('The scene could not be deleted', async () => {
-      await thumbnails.remove(project.id);
-      await library.remove(project.id);
-    });
-
-  const duplicate = ({id}) =>
-    task.run(
-      {doing: 'Duplicating', failed: 'The scene could not be duplicated'},
+  const duplicateScene = ({id}) =>
+    runTask(
+      {
+        progressTitle: 'Duplicating',
+        errorTitle: 'The scene could not be duplicated',
+      },
       (onProgress) => library.duplicate(id, onProgress),
     );
 
   const openFile = () =>
-    task.run(
-      {doing: 'Opening scene file', failed: 'The file could not be opened'},
+    runTask(
+      {
+        progressTitle: 'Opening scene file',
+        errorTitle: 'The file could not be opened',
+      },
       (onProgress) =>
         documents.open((file) => openSceneFile(library, file, onProgress)),
     );
 
-  const saveFile = (chosen) =>
-    task.run(
-      {doing: 'Saving scene file', failed: 'The scene file could not be saved'},
+  const saveFile = (project) =>
+    runTask(
+      {
+        progressTitle: 'Saving scene file',
+        errorTitle: 'The scene file could not be saved',
+      },
       (onProgress) =>
-        documents.save(sceneFileName(chosen), async (append) =>
-          saveSceneFile(await library.editorOf(chosen.id), append, onProgress),
+        documents.save(sceneFileName(project), async (append) =>
+          saveSceneFile(await library.editorOf(project.id), append, onProgress),
         ),
     );
 
-  const menuItemsFor = (chosen) => [
+  const getMenuItems = (project) => [
     {
       label: 'Rename',
       icon: Pencil,
-      onPress: () => ask({question: 'rename', project: chosen}),
+      onPress: () => setDialog({type: 'rename', project}),
     },
-    {label: 'Duplicate', icon: Copy, onPress: () => duplicate(chosen)},
-    {label: 'Save Scene File', icon: Download, onPress: () => saveFile(chosen)},
+    {label: 'Duplicate', icon: Copy, onPress: () => duplicateScene(project)},
+    {
+      label: 'Save Scene File',
+      icon: Download,
+      onPress: () => saveFile(project),
+    },
     {
       label: 'Delete',
       icon: Trash,
       isDangerous: true,
-      onPress: () => ask({question: 'delete', project: chosen}),
+      onPress: () => setDialog({type: 'delete', project}),
     },
   ];
 
@@ -111,7 +114,7 @@ export default function Library({onOpen, onSettings}) {
       text={isEmpty || !isNarrow ? 'New Scene' : null}
       icon={Plus}
       tone="primary"
-      onPress={() => ask({question: 'new'})}
+      onPress={() => setDialog({type: 'new'})}
       style={floating}
     />
   );
@@ -137,43 +140,36 @@ export default function Library({onOpen, onSettings}) {
   return (
     <Page title="Threepeg" actions={actions}>
       {isEmpty ? (
-        <View style={styles.empty}>
-          <Label as="heading">No scenes yet</Label>
-          {newSceneButton}
-        </View>
+        <EmptyState>{newSceneButton}</EmptyState>
       ) : (
         <SceneGrid
           projects={projects}
-          menuItemsFor={menuItemsFor}
-          onOpen={({id}) =>
-            task.run({failed: 'The scene could not be opened'}, () => open(id))
-          }
+          getMenuItems={getMenuItems}
+          onOpen={openScene}
         />
       )}
-      {question === 'new' && (
+      {dialog?.type === 'new' && (
         <NewSceneSheet
           name={untitledName(projects)}
-          onCreate={create}
-          onClose={close}
+          onCreate={createScene}
+          onClose={closeDialog}
         />
       )}
-      {question === 'rename' && (
+      {dialog?.type === 'rename' && (
         <RenameDialog
-          title="Rename scene"
-          name={project.name}
-          onRename={rename}
-          onClose={close}
+          name={dialog.project.name}
+          onRename={renameScene}
+          onClose={closeDialog}
         />
       )}
-      {question === 'delete' && (
-        <Dialog
-          title={`Delete “${project.name}”?`}
-          message="The scene and all its drawings will be gone from this device. This cannot be undone."
-          actions={[{label: 'Delete', tone: 'danger', onPress: remove}]}
-          onClose={close}
+      {dialog?.type === 'delete' && (
+        <DeleteDialog
+          name={dialog.project.name}
+          onDelete={deleteScene}
+          onClose={closeDialog}
         />
       )}
-      {task.dialog}
+      {taskDialog}
     </Page>
   );
 }

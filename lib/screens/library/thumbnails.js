@@ -2,28 +2,32 @@ import {celsOnFrame} from '../../paint/cels';
 import {paintMiniature, sizeWithin} from '../../paint/miniature';
 import {drawingsOnFrame} from '../../scene/queries';
 
-const BOX = {width: 640, height: 360};
+const MAX_SIZE = {width: 640, height: 360};
 
-const folderOf = (projectId) => `thumbnails/${projectId}`;
+const getDirectory = (projectId) => `thumbnails/${projectId}`;
 
-// The name changes with the scene, so an image cache can never show an old picture.
-const pathFor = ({id, updatedAt}) =>
-  `${folderOf(id)}/${Date.parse(updatedAt)}.png`;
+// The name includes updatedAt, so that an image cache cannot return a stale image.
+const getFileName = ({updatedAt}) => `${Date.parse(updatedAt)}.png`;
+
+const getPath = (project) =>
+  `${getDirectory(project.id)}/${getFileName(project)}`;
 
 export default function createThumbnails(library, {files, surfaces}) {
-  let painting = Promise.resolve();
+  let queue = Promise.resolve();
 
-  async function isFresh(project) {
-    const folder = folderOf(project.id);
-    return (
-      project.thumbnailPath === pathFor(project) &&
-      (await files.list(folder)).some(
-        (name) => `${folder}/${name}` === project.thumbnailPath,
-      )
-    );
+  // Serializes jobs, so that a removal cannot be overtaken by a pending write.
+  function enqueueJob(job) {
+    queue = queue.then(job, job);
+    return queue;
   }
 
-  async function paintFirstFrame({readInk}, scene) {
+  async function hasCurrentThumbnail(project) {
+    if (project.thumbnailPath !== getPath(project)) return false;
+    const fileNames = await files.list(getDirectory(project.id));
+    return fileNames.includes(getFileName(project));
+  }
+
+  async function renderFirstFrame({readInk}, scene) {
     const strokes = {};
     for (const {id} of drawingsOnFrame(scene, 1))
       strokes[id] = await readInk(id);
@@ -32,18 +36,18 @@ export default function createThumbnails(library, {files, surfaces}) {
     const surface = paintMiniature(surfaces, {
       paper,
       cels,
-      size: sizeWithin(paper, BOX),
+      size: sizeWithin(paper, MAX_SIZE),
     });
     return surfaces.encodePng(surface).finally(() => surface.dispose());
   }
 
-  async function renew(projectId) {
+  async function updateThumbnail(projectId) {
     const editor = await library.editorOf(projectId);
     const {scene} = editor.store.getState();
-    const path = pathFor(scene.project);
-    if (!(await isFresh(scene.project))) {
-      const png = await paintFirstFrame(editor, scene);
-      await files.remove(folderOf(projectId));
+    const path = getPath(scene.project);
+    if (!(await hasCurrentThumbnail(scene.project))) {
+      const png = await renderFirstFrame(editor, scene);
+      await files.remove(getDirectory(projectId));
       await files.write(path, png);
       editor.setThumbnail(path);
     }
@@ -51,14 +55,16 @@ export default function createThumbnails(library, {files, surfaces}) {
   }
 
   return {
-    remove: (projectId) => files.remove(folderOf(projectId)),
+    removeThumbnail: (projectId) =>
+      enqueueJob(() => files.remove(getDirectory(projectId))),
 
-    // Changed scenes are painted one at a time, and skipped if their card has gone by then.
-    async uriOf(project, signal) {
-      if (await isFresh(project)) return files.uri(project.thumbnailPath);
-      const inTurn = () => (signal.aborted ? null : renew(project.id));
-      painting = painting.then(inTurn, inTurn);
-      return painting;
+    // Resolves null if `signal` aborts before a stale thumbnail reaches the head of the queue.
+    async getThumbnailUri(project, signal) {
+      if (await hasCurrentThumbnail(project))
+        return files.uri(project.thumbnailPath);
+      return enqueueJob(() =>
+        signal.aborted ? null : updateThumbnail(project.id),
+      );
     },
   };
 }

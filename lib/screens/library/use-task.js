@@ -1,52 +1,54 @@
 import {useState} from 'react';
 
-import {Dialog, ProgressBar} from '../../controls';
-import {StorageFull} from '../../services/errors';
+import {Dialog, Label, ProgressBar} from '../../controls';
+import getErrorMessage from './error-message';
 
-class Cancelled extends Error {}
+class TaskCancelled extends Error {}
 
-const causeOf = (error) =>
-  error instanceof StorageFull
-    ? 'Not enough storage. Free some space or delete a scene, then try again.'
-    : error.message;
-
-// Runs the Library's work. Work that reports progress gets a dialog, and so does
-// any failure. After Cancel, the next report of progress throws.
+// runTask calls `task(onProgress)`; taskDialog shows its progress or its error.
+// After Cancel, the next call of onProgress throws.
 export default function useTask() {
-  const [task, setTask] = useState(null);
-  const close = () => setTask(null);
+  const [status, setStatus] = useState(null);
+  const clearStatus = () => setStatus(null);
 
-  async function run({doing, failed}, work) {
-    const wanted = new AbortController();
-    let shown = null;
+  async function runTask({progressTitle, errorTitle}, task) {
+    const controller = new AbortController();
+    let lastPercent = null;
 
-    function onProgress(share) {
-      if (wanted.signal.aborted) throw new Cancelled();
-      const progress = Math.floor(share * 100) / 100;
-      if (progress === shown) return;
-      shown = progress;
-      setTask({title: doing, progress, onClose: () => wanted.abort()});
+    function onProgress(fraction) {
+      if (controller.signal.aborted) throw new TaskCancelled();
+      const percent = Math.floor(fraction * 100);
+      if (percent === lastPercent) return;
+      lastPercent = percent;
+      setStatus({
+        title: progressTitle,
+        progress: percent / 100,
+        onClose: () => controller.abort(),
+      });
     }
 
     try {
-      await work(onProgress);
-      close();
+      await task(onProgress);
+      clearStatus();
     } catch (error) {
-      if (error instanceof Cancelled) close();
-      else setTask({title: failed, message: causeOf(error), onClose: close});
+      if (error instanceof TaskCancelled) clearStatus();
+      else setStatus({title: errorTitle, error, onClose: clearStatus});
     }
   }
 
-  const {progress, ...words} = task ?? {};
-  const isRunning = progress !== undefined;
-  const dialog = task && (
+  // One Dialog for both states: iOS cannot present a Modal while another is closing.
+  const taskDialog = status && (
     <Dialog
-      key={task.title}
-      {...words}
-      closeLabel={isRunning ? 'Cancel' : 'Close'}>
-      {isRunning && <ProgressBar label={task.title} progress={progress} />}
+      title={status.title}
+      closeLabel={status.error ? 'Close' : 'Cancel'}
+      onClose={status.onClose}>
+      {status.error ? (
+        <Label role="alert">{getErrorMessage(status.error)}</Label>
+      ) : (
+        <ProgressBar label={status.title} progress={status.progress} />
+      )}
     </Dialog>
   );
 
-  return {run, dialog};
+  return {runTask, taskDialog};
 }

@@ -9,6 +9,8 @@ export class DamagedFile extends SceneFileError {
 
 export class NotASceneFile extends SceneFileError {
   constructor() {
-    super('This is not a scene file. Choose one that ends in .threepeg.');
+    super(
+      'This is not a scene file. Choose one that was made with Save Scene File.',
+    );
   }
 }

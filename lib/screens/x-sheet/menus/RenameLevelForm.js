@@ -19,13 +19,13 @@ const createNameSchema = (otherLevels) =>
 
 export default function RenameLevelForm({level, levels, onSubmit, onCancel}) {
   const name = createNameSchema(levels.filter(({id}) => id !== level.id));
-  const {field, submit} = useForm({name}, level, onSubmit);
+  const {getFieldProps, submitForm} = useForm({name}, level, onSubmit);
   return (
     <Prompt
       title="Rename level"
-      action={{label: 'Rename', onPress: submit}}
+      action={{label: 'Rename', onPress: submitForm}}
       onCancel={onCancel}>
-      <Field label="Name" autoFocus {...field('name')} />
+      <Field label="Name" autoFocus {...getFieldProps('name')} />
     </Prompt>
   );
 }
