@@ -79,8 +79,8 @@ export default function createHand(editor, settings) {
     hover(values) {
       if (gesture) return;
       const [point] = samplesOnPaper(values, viewNow());
-      const {ringAt} = tools[editor.store.getState().tool];
-      const ring = point && ringAt?.(point, settings.getState());
+      const {getRing} = tools[editor.store.getState().tool];
+      const ring = point && getRing?.(point, settings.getState());
       if (ring || editor.draft.getState().ring) editor.showDraft({ring});
     },
 

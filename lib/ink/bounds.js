@@ -56,8 +56,18 @@ export function boundsOfPoints(points) {
   return bounds;
 }
 
-export const boundsOfStrokes = (strokes) =>
-  strokes.reduce((bounds, {bbox}) => unite(bounds, bbox), NOWHERE);
+export const containsBounds = (outer, inner) =>
+  outer[0] <= inner[0] &&
+  outer[1] <= inner[1] &&
+  outer[2] >= inner[2] &&
+  outer[3] >= inner[3];
+
+export const getStrokesBounds = (strokes) =>
+  strokes.reduce(
+    (bounds, {bbox}) =>
+      containsBounds(bounds, bbox) ? bounds : unite(bounds, bbox),
+    NOWHERE,
+  );
 
 export const moveBounds = (bounds, matrix) =>
   isNowhere(bounds)

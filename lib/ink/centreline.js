@@ -1,86 +1,146 @@
-import {clamp, distance} from './measure';
-import {nibAt, smoothingWindow} from './nib';
+import {distance} from './measure';
+import getNib from './nib';
+import {PRESSURE} from './samples';
+import {
+  CLOCK,
+  countVertices,
+  getSample,
+  getSmoothingWindow,
+  MIN_RELIABLE_PRESSURE,
+  VERTEX_SIZE,
+} from './track';
 
-// A centreline is the few nibs that an outline needs: far apart where the
-// smoothed line runs easy, and as close as the track allows round tight turns.
+// A centreline is the subset of a track's nibs that its outline needs: sparse
+// where curvature is low, and up to one per vertex in tight turns.
 
-const EASY_TURN_COSINE = Math.cos(Math.PI / 9);
-const SKID_PRESSURE = 0.02;
-const SKID_LENGTH = 4;
+// Limits on three consecutive nibs, and tighter ones on a vertex that is skipped.
+const MAX_TURN_TANGENT = Math.tan(Math.PI / 6);
+const MAX_SAGITTA = 2;
+const MAX_SKIPPED_TURN_TANGENT = Math.tan(Math.PI / 12);
+const MAX_SKIPPED_SAGITTA = 0.5;
+const MAX_SKIPPED_WIDTH_ERROR = 0.1;
+const MIN_TRIM_LENGTH = 4;
 
-const grainOf = ({radius}) => clamp(radius * 0.15, 0.05, 1);
+// Whether `length` is too small to see on a line as wide as `nib`.
+const isNegligible = (length, nib) =>
+  length < 1 && (length < 0.05 || length < 0.15 * nib.radius);
 
-function turnsTightly(before, nib, after) {
-  const arriving = distance(before, nib);
-  const leaving = distance(nib, after);
-  const along =
-    (nib.x - before.x) * (after.x - nib.x) +
-    (nib.y - before.y) * (after.y - nib.y);
-  return (
-    along < EASY_TURN_COSINE * arriving * leaving &&
-    arriving + leaving > 4 * grainOf(nib)
-  );
+function isTightTurn(previous, nib, next) {
+  const inX = nib.x - previous.x;
+  const inY = nib.y - previous.y;
+  const outX = next.x - nib.x;
+  const outY = next.y - nib.y;
+  const cross = Math.abs(inX * outY - inY * outX);
+  const dot = inX * outX + inY * outY;
+  if (cross < MAX_TURN_TANGENT * dot) {
+    return cross > MAX_SAGITTA * distance(previous, next);
+  }
+  const length = distance(previous, nib) + distance(nib, next);
+  return !isNegligible(length / 4, nib);
 }
 
-function addNib(nibs, next, track, brush) {
-  const waiting = [next];
-  while (waiting.length > 0) {
-    const before = nibs[nibs.length - 2];
+// Bisects the segments beside a tight turn until the turn is gentle or no vertex is left.
+function appendNib(nibs, newNib, track, brush) {
+  const pending = [newNib];
+  while (pending.length > 0) {
+    const previous = nibs[nibs.length - 2];
     const nib = nibs[nibs.length - 1];
-    const after = waiting[waiting.length - 1];
+    const next = pending[pending.length - 1];
     if (
-      !before ||
-      after.index - before.index === 2 ||
-      !turnsTightly(before, nib, after)
+      !previous ||
+      next.index - previous.index === 2 ||
+      !isTightTurn(previous, nib, next)
     ) {
-      nibs.push(waiting.pop());
-    } else if (after.index - nib.index >= nib.index - before.index) {
-      waiting.push(nibAt(track, (nib.index + after.index) >> 1, brush));
+      nibs.push(pending.pop());
+    } else if (next.index - nib.index >= nib.index - previous.index) {
+      pending.push(getNib(track, (nib.index + next.index) >> 1, brush));
     } else {
-      const between = nibAt(track, (before.index + nib.index) >> 1, brush);
-      waiting.push(nibs.pop(), between);
+      const middle = getNib(track, (previous.index + nib.index) >> 1, brush);
+      pending.push(nibs.pop(), middle);
     }
   }
 }
 
-// A pen skids a little as it lands and lifts. Drawn, that would be a barb.
-function pastSkid(track, end, way, {baseWidth}) {
-  const reach = Math.max(baseWidth, SKID_LENGTH);
-  for (let index = end; track[index]; index += way) {
-    if (distance(track[end], track[index]) > reach) break;
-    if (track[index].pressure > SKID_PRESSURE) return index;
+// Returns the offset of the first vertex `interval` ms after `offset`, or of
+// the last vertex. Like the smoothing window, the interval starts at 0.
+function advanceOffset(track, offset, interval) {
+  const clock = track[offset + CLOCK];
+  const targetClock = clock + (clock < interval ? clock : interval);
+  const lastOffset = track.length - VERTEX_SIZE;
+  let next = offset + VERTEX_SIZE;
+  while (next < lastOffset && track[next + CLOCK] < targetClock) {
+    next += VERTEX_SIZE;
   }
-  return end;
+  return next < lastOffset ? next : lastOffset;
 }
 
-export const liftOf = (track, brush) =>
-  pastSkid(track, track.length - 1, -1, brush);
+// Whether the vertex at offset `middle` adds nothing to those at `start` and `end`.
+function isRedundant(track, start, middle, end, baseWidth) {
+  const inX = track[middle] - track[start];
+  const inY = track[middle + 1] - track[start + 1];
+  const outX = track[end] - track[middle];
+  const outY = track[end + 1] - track[middle + 1];
+  const cross = Math.abs(inX * outY - inY * outX);
+  const dot = inX * outX + inY * outY;
+  const chordX = inX + outX;
+  const chordY = inY + outY;
+  const pressureError =
+    track[middle + PRESSURE] -
+    (track[start + PRESSURE] + track[end + PRESSURE]) / 2;
+  return (
+    cross < MAX_SKIPPED_TURN_TANGENT * dot &&
+    cross <
+      MAX_SKIPPED_SAGITTA * Math.sqrt(chordX * chordX + chordY * chordY) &&
+    Math.abs(pressureError) * baseWidth < MAX_SKIPPED_WIDTH_ERROR
+  );
+}
 
-export function extendCentreline(nibs, track, brush, beforeIndex) {
+function getNextIndex(track, index, brush) {
+  const interval = getSmoothingWindow(brush) / 2;
+  if (interval === 0) return index + 1;
+  const start = index * VERTEX_SIZE;
+  const middle = advanceOffset(track, start, interval);
+  const end = advanceOffset(track, middle, interval);
+  const canSkip = isRedundant(track, start, middle, end, brush.baseWidth);
+  return (canSkip ? end : middle) / VERTEX_SIZE;
+}
+
+// Skips a short run of unreliable vertices at one end, which would render as a hook.
+function trimEnd(track, endIndex, direction, {baseWidth}) {
+  const maxLength = Math.max(baseWidth, MIN_TRIM_LENGTH);
+  const end = getSample(track, endIndex);
+  const count = countVertices(track);
+  for (let index = endIndex; index >= 0 && index < count; index += direction) {
+    const sample = getSample(track, index);
+    if (distance(end, sample) > maxLength) break;
+    if (sample.pressure > MIN_RELIABLE_PRESSURE) return index;
+  }
+  return endIndex;
+}
+
+export const getLastReliableIndex = (track, brush) =>
+  trimEnd(track, countVertices(track) - 1, -1, brush);
+
+// Appends to `nibs` those that lie before `endIndex`.
+export function extendCentreline(nibs, track, brush, endIndex) {
   if (nibs.length === 0) {
-    nibs.push(nibAt(track, pastSkid(track, 0, 1, brush), brush));
+    nibs.push(getNib(track, trimEnd(track, 0, 1, brush), brush));
   }
-  const stride = smoothingWindow(brush) / 2;
-  const from = nibs[nibs.length - 1].index;
-  // Strides start short, as the window does, so that a tiny mark keeps its shape.
-  const dueAfter = ({clock}) => clock + Math.min(stride, clock);
-  let due = dueAfter(track[from]);
-  for (let index = from + 1; index < beforeIndex; index++) {
-    if (track[index].clock < due) continue;
-    due = dueAfter(track[index]);
+  let index = getNextIndex(track, nibs[nibs.length - 1].index, brush);
+  while (index < endIndex) {
     const last = nibs[nibs.length - 1];
-    const nib = nibAt(track, index, brush);
+    const nib = getNib(track, index, brush);
     const change = distance(last, nib) + Math.abs(nib.radius - last.radius);
-    if (change > grainOf(nib)) addNib(nibs, nib, track, brush);
+    if (!isNegligible(change, nib)) appendNib(nibs, nib, track, brush);
+    index = getNextIndex(track, index, brush);
   }
-  return nibs;
 }
 
 export function finishCentreline(nibs, track, brush) {
-  const lift = liftOf(track, brush);
-  extendCentreline(nibs, track, brush, lift);
-  if (nibs[nibs.length - 1].index < lift) {
-    addNib(nibs, nibAt(track, lift, brush), track, brush);
+  const lastIndex = getLastReliableIndex(track, brush);
+  extendCentreline(nibs, track, brush, lastIndex);
+  if (nibs[nibs.length - 1].index < lastIndex) {
+    appendNib(nibs, getNib(track, lastIndex, brush), track, brush);
   }
   return nibs;
 }

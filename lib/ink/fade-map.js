@@ -1,119 +1,131 @@
-import {boundsOfPoints, widen} from './bounds';
+import {boundsOfPoints, intersect, isNowhere, widen} from './bounds';
 import {passesOutside} from './marks';
 import {clamp, distance} from './measure';
-import {nibAt} from './nib';
 
-const MOST_TEXELS = 260000;
-const FADE_PER_TEXEL = 0.08;
+// A fade map is a small alpha image of a rubbed stroke's fade. Filling the
+// outline through it gives a gradient with no seams or banding.
+
+const MAX_TEXEL_COUNT = 260000;
+const MAX_FADE_PER_TEXEL = 0.08;
+// The shader clamps to the outermost texels, so they must stay opaque.
+const BORDER_TEXELS = 4;
 const FADE_TOLERANCE = 0.01;
-const LONGEST_SPAN = 10;
+const MAX_STOP_SPACING = 10;
 
-// The nibs between which the fade changes evenly.
-function fadeStops(track, brush) {
-  const stopAt = (index) => {
-    const {x, y, radius} = nibAt(track, index, brush);
-    return {x, y, radius, fade: track[index].fade};
-  };
-  const stops = [stopAt(0)];
-  let from = track[0];
+// Returns the indices of the gradient stops: fade is linear between them.
+export function findStopIndices(samples) {
+  const indices = [0];
+  let stopFade = samples[0].fade;
   let slope = null;
   let length = 0;
-  for (let index = 1; index < track.length; index++) {
-    const step = track[index];
-    const stride = distance(track[index - 1], step);
-    length += stride;
+  for (let index = 1; index < samples.length; index++) {
+    const {fade} = samples[index];
+    const stepLength = distance(samples[index - 1], samples[index]);
+    length += stepLength;
+    const error = Math.abs(stopFade + slope * length - fade);
     if (
       slope !== null &&
-      (length > LONGEST_SPAN ||
-        Math.abs(from.fade + slope * length - step.fade) > FADE_TOLERANCE)
+      (length > MAX_STOP_SPACING || error > FADE_TOLERANCE)
     ) {
-      stops.push(stopAt(index - 1));
-      from = track[index - 1];
-      length = stride;
+      indices.push(index - 1);
+      stopFade = samples[index - 1].fade;
+      length = stepLength;
       slope = null;
     }
-    slope ??= (step.fade - from.fade) / (length || 1);
+    slope ??= (fade - stopFade) / (length || 1);
   }
-  stops.push(stopAt(track.length - 1));
-  return stops;
+  indices.push(samples.length - 1);
+  return indices;
 }
 
-// Covers only the rubbed part of the line, with a rim of full ink round it.
-function layOutMap(stops, lineWidth) {
-  const rubbed = [];
-  let steepest = 0;
-  for (let index = 1; index < stops.length; index++) {
-    const from = stops[index - 1];
-    const to = stops[index];
-    if (from.fade < 1 || to.fade < 1) rubbed.push(from, to);
-    const slope = Math.abs(to.fade - from.fade) / (distance(from, to) || 1);
-    steepest = Math.max(steepest, slope);
+// Covers only the faded segments within `clip`. Returns null if there are none.
+function computeLayout(segments, lineWidth, clip) {
+  const fadedStops = [];
+  let maxSlope = 0;
+  for (const {from, to} of segments) {
+    if (from.sample.fade === 1 && to.sample.fade === 1) continue;
+    fadedStops.push(from, to);
+    const change = Math.abs(to.sample.fade - from.sample.fade);
+    maxSlope = Math.max(maxSlope, change / (distance(from, to) || 1));
   }
-  const [left, top, right, bottom] = widen(
-    boundsOfPoints(rubbed),
-    lineWidth / 2,
-  );
-  const texel = Math.max(
-    clamp(FADE_PER_TEXEL / steepest, 1, 4),
+  const fadedBounds = widen(boundsOfPoints(fadedStops), lineWidth / 2);
+  const bounds = intersect(fadedBounds, clip);
+  if (isNowhere(bounds)) return null;
+
+  const [left, top, right, bottom] = bounds;
+  const texelSize = Math.max(
+    clamp(MAX_FADE_PER_TEXEL / maxSlope, 1, 4),
     lineWidth / 16,
-    (right - left + bottom - top) / 2 / Math.sqrt(MOST_TEXELS),
+    (right - left + bottom - top) / 2 / Math.sqrt(MAX_TEXEL_COUNT),
   );
-  const rim = 4;
   return {
-    left: left - rim * texel,
-    top: top - rim * texel,
-    width: Math.ceil((right - left) / texel) + 2 * rim,
-    height: Math.ceil((bottom - top) / texel) + 2 * rim,
-    texel,
+    left: left - BORDER_TEXELS * texelSize,
+    top: top - BORDER_TEXELS * texelSize,
+    width: Math.ceil((right - left) / texelSize) + 2 * BORDER_TEXELS,
+    height: Math.ceil((bottom - top) / texelSize) + 2 * BORDER_TEXELS,
+    texelSize,
   };
 }
 
-// Each texel is a mean of the fade on the spans near it, led by the nearest.
-function spreadSpan({left, top, width, height, texel}, from, to, sums) {
-  const {weights, fades, alphas} = sums;
-  const x = (from.x - left) / texel - 0.5;
-  const y = (from.y - top) / texel - 0.5;
-  const dx = (to.x - from.x) / texel;
-  const dy = (to.y - from.y) / texel;
+// Each texel is the mean fade of nearby segments, weighted by inverse distance.
+function rasteriseSegment({from, to}, layout, {weights, fades, alphas}) {
+  const {left, top, width, height, texelSize} = layout;
+  const x = (from.x - left) / texelSize - 0.5;
+  const y = (from.y - top) / texelSize - 0.5;
+  const dx = (to.x - from.x) / texelSize;
+  const dy = (to.y - from.y) / texelSize;
   const lengthSquared = dx * dx + dy * dy || 1;
-  const reach = Math.max(from.radius, to.radius) / texel + 2;
-  const firstColumn = Math.max(Math.ceil(x + Math.min(dx, 0) - reach), 1);
-  const lastColumn = Math.min(x + Math.max(dx, 0) + reach, width - 2);
-  const firstRow = Math.max(Math.ceil(y + Math.min(dy, 0) - reach), 1);
-  const lastRow = Math.min(y + Math.max(dy, 0) + reach, height - 2);
+  const startFade = from.sample.fade;
+  const fadeChange = to.sample.fade - startFade;
+  const radius = Math.max(from.radius, to.radius) / texelSize + 2;
+  const firstColumn = Math.max(Math.ceil(x + Math.min(dx, 0) - radius), 1);
+  const lastColumn = Math.min(x + Math.max(dx, 0) + radius, width - 2);
+  const firstRow = Math.max(Math.ceil(y + Math.min(dy, 0) - radius), 1);
+  const lastRow = Math.min(y + Math.max(dy, 0) + radius, height - 2);
   for (let row = firstRow; row <= lastRow; row++) {
     for (let column = firstColumn; column <= lastColumn; column++) {
-      let share = ((column - x) * dx + (row - y) * dy) / lengthSquared;
-      if (share < 0) share = 0;
-      else if (share > 1) share = 1;
-      const offX = column - x - dx * share;
-      const offY = row - y - dy * share;
-      const farness = offX * offX + offY * offY + 0.25;
-      const weight = 1 / (farness * farness * farness);
-      const at = row * width + column;
-      weights[at] += weight;
-      fades[at] += weight * (from.fade + (to.fade - from.fade) * share);
-      alphas[at] = (255 * fades[at]) / weights[at] + 0.5;
+      let fraction = ((column - x) * dx + (row - y) * dy) / lengthSquared;
+      if (fraction < 0) fraction = 0;
+      else if (fraction > 1) fraction = 1;
+      const offsetX = column - x - dx * fraction;
+      const offsetY = row - y - dy * fraction;
+      const distanceSquared = offsetX * offsetX + offsetY * offsetY;
+      const falloff = radius * radius - distanceSquared;
+      if (falloff <= 0) continue;
+      const weight = (falloff * falloff) / (distanceSquared + 1);
+      const index = row * width + column;
+      weights[index] += weight;
+      fades[index] += weight * (startFade + fadeChange * fraction);
+      alphas[index] = (255 * fades[index]) / weights[index] + 0.5;
     }
   }
 }
 
-// A small alpha image that carries a rubbed stroke's fade. Filling the one
-// outline through it gives a ramp with no beads or bands.
-export default function fadeMapOf(track, brush) {
-  const stops = fadeStops(track, brush);
-  const map = layOutMap(stops, brush.baseWidth);
-  const {left, top, width, height, texel} = map;
-  const sums = {
+// `polylines` are lists of marks, one mark per gradient stop. The map is valid
+// within the bounds `clip`. Returns null if nothing there is faded.
+export function createFadeMap(polylines, lineWidth, clip) {
+  const segments = polylines.flatMap((stops) =>
+    stops.slice(1).map((to, index) => ({from: stops[index], to})),
+  );
+  const layout = computeLayout(segments, lineWidth, clip);
+  if (!layout) return null;
+
+  const {left, top, width, height, texelSize} = layout;
+  const bounds = [
+    left,
+    top,
+    left + width * texelSize,
+    top + height * texelSize,
+  ];
+  const buffers = {
     weights: new Float32Array(width * height),
     fades: new Float32Array(width * height),
     alphas: new Uint8Array(width * height).fill(255),
   };
-  const bounds = [left, top, left + width * texel, top + height * texel];
-  for (let index = 1; index < stops.length; index++) {
-    if (!passesOutside(stops[index - 1], stops[index], bounds)) {
-      spreadSpan(map, stops[index - 1], stops[index], sums);
+  for (const segment of segments) {
+    if (!passesOutside(segment.from, segment.to, bounds)) {
+      rasteriseSegment(segment, layout, buffers);
     }
   }
-  return {...map, alphas: sums.alphas};
+  return {...layout, alphas: buffers.alphas};
 }

@@ -1,16 +1,20 @@
 import {mix} from './measure';
-import {nibAt} from './nib';
+import getNib from './nib';
 import {packSamples} from './samples';
-import {trackOf} from './track';
+import {countVertices, createTrack, getSample} from './track';
 
-// Marks are a stroke as the eye sees it: the smoothed nib at every step of its
-// track, each with the sample that it came from. Erasers and the lasso aim at these.
-export function marksOf(stroke) {
-  const track = trackOf(stroke);
-  return track.map((sample, index) => {
-    const {x, y, radius} = nibAt(track, index, stroke);
-    return {x, y, radius, sample};
-  });
+// A mark is the rendered nib at one vertex of a track, with that vertex's
+// sample. Erasers and hit tests use marks, so they act on the visible line.
+export function getMark(track, index, brush) {
+  const {x, y, radius} = getNib(track, index, brush);
+  return {x, y, radius, sample: getSample(track, index)};
+}
+
+export function createMarks(stroke) {
+  const track = createTrack(stroke);
+  return Array.from({length: countVertices(track)}, (_, index) =>
+    getMark(track, index, stroke),
+  );
 }
 
 export const markBetween = (from, to, share) => ({

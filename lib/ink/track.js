@@ -1,117 +1,133 @@
 import {mix, shareOfTurn} from './measure';
 import {FADE, PRESSURE, SAMPLE_SIZE, TIME} from './samples';
 
-// A track is the way that the pen went: a step for every sample, and more
-// steps along a curve wherever samples lie too far apart to join straight.
+// A track is a polyline through a stroke's samples, with extra vertices
+// interpolated where samples are far apart. It is a flat array: each vertex is
+// a sample's five values, then the clock that smoothing uses in place of time.
+export const CLOCK = SAMPLE_SIZE;
+export const VERTEX_SIZE = SAMPLE_SIZE + 1;
 
-const FLATNESS = 0.1;
-const MOST_STEPS_PER_SAMPLE = 32;
-const SHORTEST_TICK_MS = 0.01;
+// At or below this pressure, at pen-down and pen-up, positions are unreliable.
+export const MIN_RELIABLE_PRESSURE = 0.02;
 
-function addStep(track, x, y, pressure, fade, time) {
-  const last = track[track.length - 1];
-  const step = {
-    x,
-    y,
-    pressure,
-    fade,
-    time,
-    clock: 0,
-    speedX: 0,
-    speedY: 0,
-    swell: 0,
+const MAX_SMOOTHING_WINDOW_MS = 120;
+const MIN_CLOCK_STEP_MS = 0.01;
+const MAX_STRAIGHT_LENGTH_SQUARED = 3 ** 2;
+const FLATNESS_TOLERANCE = 0.1;
+const MAX_SUBDIVISION_COUNT = 32;
+
+export const getSmoothingWindow = ({smoothing}) =>
+  smoothing * MAX_SMOOTHING_WINDOW_MS;
+
+export const countVertices = (track) => track.length / VERTEX_SIZE;
+
+export function getSample(track, index) {
+  const offset = index * VERTEX_SIZE;
+  return {
+    x: track[offset],
+    y: track[offset + 1],
+    pressure: track[offset + PRESSURE],
+    fade: track[offset + FADE],
+    time: track[offset + TIME],
   };
-  if (last) {
-    const dx = x - last.x;
-    const dy = y - last.y;
-    // Pens repeat timestamps and busy devices bunch them, so the clock
-    // also advances by at least a millisecond for each unit travelled.
-    const tick = Math.max(
-      time - last.time,
-      Math.sqrt(dx * dx + dy * dy),
-      SHORTEST_TICK_MS,
-    );
-    step.clock = last.clock + tick;
-    step.speedX = dx / tick;
-    step.speedY = dy / tick;
-    step.swell = (pressure - last.pressure) / tick;
-  }
-  track.push(step);
 }
 
-// The slope, against a span, at which the curve meets the span beside it.
-// A turn of a right angle or more is a corner that the hand meant.
-function leanOf(dx, dy, otherX, otherY) {
-  const along = dx * otherX + dy * otherY;
-  if (!(along > 0)) return 0;
+export const getSamples = (track, startIndex, endIndex) =>
+  Array.from({length: endIndex - startIndex}, (_, index) =>
+    getSample(track, startIndex + index),
+  );
+
+// Returns the curve's slope relative to the chord (dx, dy) at `endOffset`,
+// given the adjacent sample at `neighbourOffset`. Returns 0 if that sample is
+// missing or unreliable, or if the turn is 90° or more, which is a corner.
+function getEndSlope(dx, dy, points, endOffset, neighbourOffset) {
+  if (!(points[neighbourOffset + PRESSURE] > MIN_RELIABLE_PRESSURE)) return 0;
+  const neighbourDx = points[neighbourOffset] - points[endOffset];
+  const neighbourDy = points[neighbourOffset + 1] - points[endOffset + 1];
+  const dot = dx * neighbourDx + dy * neighbourDy;
+  if (dot <= 0) return 0;
+  const cross = dx * neighbourDy - dy * neighbourDx;
   const length = Math.sqrt(dx * dx + dy * dy);
-  const otherLength = Math.sqrt(otherX * otherX + otherY * otherY);
-  const turn =
-    (2 * (dx * otherY - dy * otherX)) / (length * otherLength + along);
-  return turn * shareOfTurn(length, otherLength);
+  const neighbourLength = Math.sqrt(
+    neighbourDx * neighbourDx + neighbourDy * neighbourDy,
+  );
+  const turn = (2 * cross) / (length * neighbourLength + dot);
+  return turn * shareOfTurn(length, neighbourLength);
 }
 
-function addCurve(track, points, to) {
-  const from = to - SAMPLE_SIZE;
-  const dx = points[to] - points[from];
-  const dy = points[to + 1] - points[from + 1];
-  // Past either end of the points the neighbour is NaN, which leans by nothing.
-  const leanIn = leanOf(
-    dx,
-    dy,
-    points[from] - points[from - SAMPLE_SIZE],
-    points[from + 1] - points[from + 1 - SAMPLE_SIZE],
+// Appends vertices on a cubic between the sample at `toOffset` and the previous one.
+function interpolateSegment(track, points, toOffset, duration) {
+  const fromOffset = toOffset - SAMPLE_SIZE;
+  const dx = points[toOffset] - points[fromOffset];
+  const dy = points[toOffset + 1] - points[fromOffset + 1];
+  const previousOffset = fromOffset - SAMPLE_SIZE;
+  const nextOffset = toOffset + SAMPLE_SIZE;
+  const startSlope = getEndSlope(-dx, -dy, points, fromOffset, previousOffset);
+  const endSlope = -getEndSlope(dx, dy, points, toOffset, nextOffset);
+  const length = Math.sqrt(dx * dx + dy * dy);
+  const sagitta = (length * (Math.abs(startSlope) + Math.abs(endSlope))) / 8;
+  if (sagitta <= FLATNESS_TOLERANCE) return;
+
+  const subdivisionCount = Math.min(
+    Math.ceil(Math.sqrt(sagitta / FLATNESS_TOLERANCE)),
+    MAX_SUBDIVISION_COUNT,
   );
-  const leanOut = -leanOf(
-    dx,
-    dy,
-    points[to + SAMPLE_SIZE] - points[to],
-    points[to + 1 + SAMPLE_SIZE] - points[to + 1],
-  );
-  const depth =
-    (Math.sqrt(dx * dx + dy * dy) * (Math.abs(leanIn) + Math.abs(leanOut))) / 8;
-  const steps = Math.min(
-    Math.ceil(Math.sqrt(depth / FLATNESS)),
-    MOST_STEPS_PER_SAMPLE,
-  );
-  for (let step = 1; step < steps; step++) {
-    const share = step / steps;
-    const bow = share * (1 - share) * mix(leanIn, leanOut, share);
-    addStep(
-      track,
-      points[from] + dx * share - dy * bow,
-      points[from + 1] + dy * share + dx * bow,
-      mix(points[from + PRESSURE], points[to + PRESSURE], share),
-      mix(points[from + FADE], points[to + FADE], share),
-      mix(points[from + TIME], points[to + TIME], share),
+  const startClock = track.at(-1);
+  for (let index = 1; index < subdivisionCount; index++) {
+    const fraction = index / subdivisionCount;
+    const deviation =
+      fraction * (1 - fraction) * mix(startSlope, endSlope, fraction);
+    track.push(
+      points[fromOffset] + dx * fraction - dy * deviation,
+      points[fromOffset + 1] + dy * fraction + dx * deviation,
+      mix(points[fromOffset + PRESSURE], points[toOffset + PRESSURE], fraction),
+      mix(points[fromOffset + FADE], points[toOffset + FADE], fraction),
+      mix(points[fromOffset + TIME], points[toOffset + TIME], fraction),
+      startClock + duration * fraction,
     );
   }
 }
 
-const SHORTEST_CURVE_SQUARED = 3 ** 2;
-
-export function extendTrack(track, points, fromSample, toSample) {
-  const end = toSample * SAMPLE_SIZE;
-  for (let at = fromSample * SAMPLE_SIZE; at < end; at += SAMPLE_SIZE) {
-    const x = points[at];
-    const y = points[at + 1];
-    if (at > 0) {
-      const dx = x - points[at - SAMPLE_SIZE];
-      const dy = y - points[at + 1 - SAMPLE_SIZE];
-      if (dx * dx + dy * dy > SHORTEST_CURVE_SQUARED)
-        addCurve(track, points, at);
+// Appends the samples in [startIndex, endIndex) to `track`.
+export function extendTrack(track, stroke, startIndex, endIndex) {
+  const {points} = stroke;
+  // Smoothing already rounds the joins of segments this much shorter than its window.
+  const maxStraightDuration = getSmoothingWindow(stroke) / 6;
+  const startOffset = startIndex * SAMPLE_SIZE;
+  const endOffset = endIndex * SAMPLE_SIZE;
+  const previousOffset = Math.max(startOffset - SAMPLE_SIZE, 0);
+  let previousX = points[previousOffset];
+  let previousY = points[previousOffset + 1];
+  let previousTime = points[previousOffset + TIME];
+  let clock = track.at(-1) ?? 0;
+  for (let offset = startOffset; offset < endOffset; offset += SAMPLE_SIZE) {
+    const x = points[offset];
+    const y = points[offset + 1];
+    const pressure = points[offset + PRESSURE];
+    const time = points[offset + TIME];
+    const dx = x - previousX;
+    const dy = y - previousY;
+    const lengthSquared = dx * dx + dy * dy;
+    let duration = time - previousTime;
+    if (duration < MIN_CLOCK_STEP_MS) duration = MIN_CLOCK_STEP_MS;
+    // Timestamps repeat or arrive batched, so allow at least 1 ms per unit of length.
+    if (duration * duration < lengthSquared) {
+      duration = Math.sqrt(lengthSquared);
     }
-    addStep(
-      track,
-      x,
-      y,
-      points[at + PRESSURE],
-      points[at + FADE],
-      points[at + TIME],
-    );
+    if (
+      duration > maxStraightDuration &&
+      lengthSquared > MAX_STRAIGHT_LENGTH_SQUARED
+    ) {
+      interpolateSegment(track, points, offset, duration);
+    }
+    if (offset > 0) clock += duration;
+    track.push(x, y, pressure, points[offset + FADE], time, clock);
+    previousX = x;
+    previousY = y;
+    previousTime = time;
   }
   return track;
 }
 
-export const trackOf = ({points}) =>
-  extendTrack([], points, 0, points.length / SAMPLE_SIZE);
+export const createTrack = (stroke) =>
+  extendTrack([], stroke, 0, stroke.points.length / SAMPLE_SIZE);

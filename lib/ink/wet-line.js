@@ -1,83 +1,112 @@
-import {boundsOfPoints, widen} from './bounds';
-import {extendCentreline, finishCentreline, liftOf} from './centreline';
-import {smoothingWindow} from './nib';
+import {NOWHERE} from './bounds';
+import {
+  extendCentreline,
+  finishCentreline,
+  getLastReliableIndex,
+} from './centreline';
 import outlineRound from './outline';
 import {PRESSURE, SAMPLE_SIZE, TIME} from './samples';
-import {extendTrack} from './track';
+import {
+  CLOCK,
+  countVertices,
+  extendTrack,
+  getSmoothingWindow,
+  VERTEX_SIZE,
+} from './track';
 
-const NIBS_PER_STRETCH = 12;
-// A tight turn adds nibs behind it, so the newest few are not final.
-const OPEN_NIBS = 4;
-const BOW_MARGIN = 4;
+const NIBS_PER_SEGMENT = 6;
+// A tight turn inserts nibs behind it, so the last few are not final.
+const UNSTABLE_NIB_COUNT = 4;
 
-// The line under the pen. It is outlined in stretches: those behind the pen
-// are final and only the tail is redone, so a sample costs the same however
-// long the line has grown.
+// A curve lies within the bounds of its control points.
+function getOutlineBounds(outline) {
+  let [left, top, right, bottom] = NOWHERE;
+  for (const command of outline) {
+    for (let index = 1; index + 1 < command.length; index += 2) {
+      left = Math.min(left, command[index]);
+      right = Math.max(right, command[index]);
+      top = Math.min(top, command[index + 1]);
+      bottom = Math.max(bottom, command[index + 1]);
+    }
+  }
+  return [left, top, right, bottom];
+}
+
+// The stroke in progress. It is outlined in segments: all but the tail are
+// final, so the cost of a sample does not depend on the stroke's length.
 export default function createWetLine(brush) {
   let buffer = new Float32Array(256 * SAMPLE_SIZE);
   let sampleCount = 0;
+  let finalSampleCount = 0;
+  let finalVertexCount = 0;
   const track = [];
-  const settled = {samples: 0, steps: 0, nibs: [], stretches: []};
+  const tailNibs = [];
+  const finalSegments = [];
 
-  const points = () => buffer.subarray(0, sampleCount * SAMPLE_SIZE);
+  const getPoints = () => buffer.subarray(0, sampleCount * SAMPLE_SIZE);
 
-  // Once a stretch is cut off, the first nib left only steers the next one.
-  const stretchOf = (nibs, last) => ({
-    outline: outlineRound(nibs, settled.stretches.length > 0 ? 1 : 0, last),
-    bounds: widen(
-      boundsOfPoints(nibs.slice(0, last + 1)),
-      brush.baseWidth / 2 + BOW_MARGIN,
-    ),
-  });
+  function createSegment(nibs, lastIndex) {
+    // After the first segment, nibs[0] only supplies the tangent at nibs[1].
+    const firstIndex = finalSegments.length > 0 ? 1 : 0;
+    const outline = outlineRound(nibs, firstIndex, lastIndex);
+    return {outline, bounds: getOutlineBounds(outline)};
+  }
 
   // The curve into the newest sample depends on the sample after it.
   function updateTrack() {
-    track.length = settled.steps;
-    extendTrack(track, points(), settled.samples, sampleCount - 1);
-    settled.samples = sampleCount - 1;
-    settled.steps = track.length;
-    extendTrack(track, points(), settled.samples, sampleCount);
+    const stroke = {...brush, points: getPoints()};
+    track.length = finalVertexCount * VERTEX_SIZE;
+    extendTrack(track, stroke, finalSampleCount, sampleCount - 1);
+    finalSampleCount = sampleCount - 1;
+    finalVertexCount = countVertices(track);
+    extendTrack(track, stroke, finalSampleCount, sampleCount);
   }
 
-  function settleNibs() {
-    let index = Math.min(settled.steps - 1, liftOf(track, brush));
-    if (index <= 0) return;
-    const finalUntil = track[index].clock - smoothingWindow(brush);
-    while (index > 0 && track[index].clock > finalUntil) index--;
-    if (index > 0) extendCentreline(settled.nibs, track, brush, index);
-    while (settled.nibs.length > NIBS_PER_STRETCH + OPEN_NIBS) {
-      settled.stretches.push(stretchOf(settled.nibs, NIBS_PER_STRETCH));
-      settled.nibs.splice(0, NIBS_PER_STRETCH - 1);
+  function finaliseSegments() {
+    const getClock = (index) => track[index * VERTEX_SIZE + CLOCK];
+    let endIndex = Math.min(
+      finalVertexCount - 1,
+      getLastReliableIndex(track, brush),
+    );
+    const finalClock = getClock(endIndex) - getSmoothingWindow(brush);
+    while (endIndex > 0 && getClock(endIndex) > finalClock) endIndex--;
+    if (endIndex > 0) extendCentreline(tailNibs, track, brush, endIndex);
+    while (tailNibs.length > NIBS_PER_SEGMENT + UNSTABLE_NIB_COUNT) {
+      finalSegments.push(createSegment(tailNibs, NIBS_PER_SEGMENT));
+      tailNibs.splice(0, NIBS_PER_SEGMENT - 1);
     }
   }
 
   return {
-    points,
+    getPoints,
 
-    add(x, y, pressure, time) {
+    addSample(x, y, pressure, time) {
       if (sampleCount * SAMPLE_SIZE === buffer.length) {
-        const full = buffer;
-        buffer = new Float32Array(full.length * 2);
-        buffer.set(full);
+        const fullBuffer = buffer;
+        buffer = new Float32Array(fullBuffer.length * 2);
+        buffer.set(fullBuffer);
       }
-      buffer.set([x, y, pressure, 1, time], sampleCount++ * SAMPLE_SIZE);
+      buffer.set([x, y, pressure, 1, time], sampleCount * SAMPLE_SIZE);
+      sampleCount++;
     },
 
     correctPressure(time, pressure) {
       const storedTime = Math.fround(time);
-      let at = (sampleCount - 1) * SAMPLE_SIZE;
-      while (at > 0 && buffer[at + TIME] > storedTime) at -= SAMPLE_SIZE;
-      if (buffer[at + TIME] === storedTime) buffer[at + PRESSURE] = pressure;
+      let offset = (sampleCount - 1) * SAMPLE_SIZE;
+      while (offset > 0 && buffer[offset + TIME] > storedTime) {
+        offset -= SAMPLE_SIZE;
+      }
+      if (buffer[offset + TIME] === storedTime) {
+        buffer[offset + PRESSURE] = pressure;
+      }
     },
 
-    outline() {
+    // Each segment is {outline, bounds}.
+    getSegments() {
       updateTrack();
-      settleNibs();
-      const nibs = finishCentreline([...settled.nibs], track, brush);
-      return {
-        settled: settled.stretches,
-        tail: stretchOf(nibs, nibs.length - 1),
-      };
+      finaliseSegments();
+      const nibs = finishCentreline([...tailNibs], track, brush);
+      return {finalSegments, tail: createSegment(nibs, nibs.length - 1)};
     },
   };
 }

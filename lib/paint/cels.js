@@ -1,6 +1,6 @@
 import {compose} from 'transformation-matrix';
 
-import {boundsOfStrokes, moveBounds, NOWHERE, unite} from '../ink/bounds';
+import {getStrokesBounds, moveBounds, NOWHERE, unite} from '../ink/bounds';
 import {drawingsOnFrame} from '../scene/queries';
 import {partsOf} from '../scene/registration';
 
@@ -31,6 +31,6 @@ export const areSameCels = (cels, others) =>
 export const boundsOfCel = ({drawing, strokes}, view) =>
   partsOf(drawing, strokes)
     .map((part) =>
-      moveBounds(boundsOfStrokes(part.strokes), compose(view, part.matrix)),
+      moveBounds(getStrokesBounds(part.strokes), compose(view, part.matrix)),
     )
     .reduce(unite, NOWHERE);

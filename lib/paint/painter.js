@@ -6,7 +6,7 @@ import {intersect, moveBounds, overlaps, widen} from '../ink/bounds';
 import {partsOf} from '../scene/registration';
 import {clippedTo, fadedTo, hasPixels, movedBy} from './canvas';
 import {boundsOfCel} from './cels';
-import shapeOf from './shape';
+import {createFadeShader, createShape} from './shape';
 
 // The one painter of ink, for the paper, playback, thumbnails and export.
 // `keepsFineLines` draws every line at least a pixel wide, for small pictures.
@@ -14,7 +14,7 @@ export default function createPainter({cacheBytes, keepsFineLines = false}) {
   const shapes = new LRUCache({
     maxSize: cacheBytes,
     sizeCalculation: ({bytes}) => Math.min(bytes, cacheBytes),
-    memoMethod: shapeOf,
+    memoMethod: createShape,
     dispose: (shape) => shape.dispose(),
   });
   const paints = [Skia.Paint()];
@@ -25,17 +25,33 @@ export default function createPainter({cacheBytes, keepsFineLines = false}) {
     paints.push(hairline);
   }
 
-  function paintStrokes(canvas, strokes, visible, tint) {
-    const tinted = tint && Skia.Color(tint);
+  function drawPath(canvas, path, color, shader) {
+    for (const paint of paints) {
+      paint.setColor(color);
+      if (shader) paint.setShader(shader);
+      canvas.drawPath(path, paint);
+      if (shader) paint.setShader(null);
+    }
+  }
+
+  // The gum's preview reuses the cached outline, and maps fade only within `clip`.
+  function paintGumPreview(canvas, {source, getFadeMap}, clip) {
+    const {path, color} = shapes.memo(source);
+    const shader = createFadeShader(getFadeMap(clip));
+    drawPath(canvas, path, color, shader);
+    shader?.dispose();
+  }
+
+  function paintStrokes(canvas, strokes, clip, tint) {
+    const tintColor = tint && Skia.Color(tint);
     for (const stroke of strokes) {
-      if (!overlaps(stroke.bbox, visible)) continue;
-      const {path, shader, color} = shapes.memo(stroke);
-      if (tinted) tinted[3] = stroke.opacity;
-      for (const paint of paints) {
-        paint.setColor(tinted ?? color);
-        if (shader) paint.setShader(shader);
-        canvas.drawPath(path, paint);
-        if (shader) paint.setShader(null);
+      if (!overlaps(stroke.bbox, clip)) continue;
+      if (stroke.source) {
+        paintGumPreview(canvas, stroke, clip);
+      } else {
+        const {path, color, shader} = shapes.memo(stroke);
+        if (tintColor) tintColor[3] = stroke.opacity;
+        drawPath(canvas, path, tintColor ?? color, shader);
       }
     }
   }

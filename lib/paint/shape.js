@@ -7,18 +7,20 @@ import {
   TileMode,
 } from '@shopify/react-native-skia';
 
-import dryLineOf from '../ink/dry-line';
+import createDryLine from '../ink/dry-line';
 
 const BYTES_PER_COMMAND = 32;
 
-function shaderOf({left, top, width, height, texel, alphas}) {
+export function createFadeShader(fadeMap) {
+  if (!fadeMap) return null;
+  const {left, top, width, height, texelSize, alphas} = fadeMap;
   const data = Skia.Data.fromBytes(alphas);
   const image = Skia.Image.MakeImage(
     {width, height, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul},
     data,
     width,
   );
-  const matrix = Skia.Matrix([texel, 0, left, 0, texel, top, 0, 0, 1]);
+  const matrix = Skia.Matrix([texelSize, 0, left, 0, texelSize, top, 0, 0, 1]);
   const shader = image.makeShaderOptions(
     TileMode.Clamp,
     TileMode.Clamp,
@@ -30,11 +32,11 @@ function shaderOf({left, top, width, height, texel, alphas}) {
   return shader;
 }
 
-// A stroke as Skia draws it. In the browser nothing frees it but dispose().
-export default function shapeOf(stroke) {
-  const {outline, fadeMap} = dryLineOf(stroke);
+// A stroke's Skia objects. CanvasKit frees them only on dispose().
+export function createShape(stroke) {
+  const {outline, fadeMap} = createDryLine(stroke);
   const path = Skia.Path.MakeFromCmds(outline);
-  const shader = fadeMap && shaderOf(fadeMap);
+  const shader = createFadeShader(fadeMap);
   const color = Skia.Color(stroke.color);
   color[3] = stroke.opacity;
   return {

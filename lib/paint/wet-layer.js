@@ -4,50 +4,52 @@ import {compose} from 'transformation-matrix';
 import {moveBounds, NOWHERE, overlaps, unite} from '../ink/bounds';
 import {fadedTo, movedBy, pixelsOf} from './canvas';
 
-// The layer for the line under the pen, used as a plate is.
+// The layer for the stroke in progress. It caches paths, not pixels.
 export default function createWetLayer({size, view}) {
   const paint = Skia.Paint();
-  let shown = null;
-  // The line's stretches as paths, the tail last.
-  const stretches = [];
+  let currentInk = null;
+  // One {path, pixelBounds} for each segment of the line, the tail last.
+  const segments = [];
 
-  const toCanvas = () => compose(view, shown.matrix);
+  const getMatrix = () => compose(view, currentInk.matrix);
 
-  const pathOf = ({outline, bounds}) => ({
+  const createSegment = ({outline, bounds}) => ({
     path: Skia.Path.MakeFromCmds(outline),
-    pixels: pixelsOf(moveBounds(bounds, toCanvas()), size),
+    pixelBounds: pixelsOf(moveBounds(bounds, getMatrix()), size),
   });
 
-  function show(wetInk = null) {
-    const dropped = stretches.splice(wetInk === shown ? -1 : 0);
-    dropped.forEach(({path}) => path.dispose());
-    shown = wetInk;
-    const keptCount = stretches.length;
+  // Returns the bounds of the pixels that changed.
+  function update(wetInk = null) {
+    const removed = segments.splice(wetInk === currentInk ? -1 : 0);
+    removed.forEach(({path}) => path.dispose());
+    currentInk = wetInk;
+    const keptCount = segments.length;
     if (wetInk) {
-      const {settled, tail} = wetInk.line.outline();
-      stretches.push(...[...settled.slice(keptCount), tail].map(pathOf));
+      const {finalSegments, tail} = wetInk.line.getSegments();
+      const added = [...finalSegments.slice(keptCount), tail];
+      segments.push(...added.map(createSegment));
       paint.setColor(Skia.Color(wetInk.brush.color));
     }
-    return [...dropped, ...stretches.slice(keptCount)]
-      .map(({pixels}) => pixels)
+    return [...removed, ...segments.slice(keptCount)]
+      .map(({pixelBounds}) => pixelBounds)
       .reduce(unite, NOWHERE);
   }
 
   return {
-    show,
+    update,
 
-    layOn(canvas, area) {
-      const paintStretches = () =>
-        stretches
-          .filter(({pixels}) => overlaps(pixels, area))
+    drawTo(canvas, area) {
+      const drawSegments = () =>
+        segments
+          .filter(({pixelBounds}) => overlaps(pixelBounds, area))
           .forEach(({path}) => canvas.drawPath(path, paint));
-      fadedTo(canvas, shown.brush.opacity, () =>
-        movedBy(canvas, toCanvas(), paintStretches),
+      fadedTo(canvas, currentInk.brush.opacity, () =>
+        movedBy(canvas, getMatrix(), drawSegments),
       );
     },
 
     dispose() {
-      show(null);
+      update(null);
       paint.dispose();
     },
   };

@@ -1,6 +1,6 @@
 import {applyToPoint} from 'transformation-matrix';
 
-import {boundsOfStrokes, centreOf} from '../ink/bounds';
+import {getStrokesBounds, centreOf} from '../ink/bounds';
 import {pointBetween} from '../ink/measure';
 import {slide} from '../ink/placement';
 import {indexFrom} from './column';
@@ -33,7 +33,7 @@ export function canPlaceBetween(scene, cell) {
 const centreOfInk = (scene, drawingId) =>
   applyToPoint(
     pegMatrixOf(scene.drawings[drawingId]),
-    centreOf(boundsOfStrokes(scene.strokes[drawingId])),
+    centreOf(getStrokesBounds(scene.strokes[drawingId])),
   );
 
 // Lays both extremes over the point that the sheet's timing gives this frame.

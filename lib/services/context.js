@@ -26,7 +26,7 @@ import {createContext, use} from 'react';
 //                              {surface, dirtyRect, length}
 // surfaces       make(width, height) a CPU Skia surface; encodePng(surface)
 // SurfaceView    shows a surface. Its ref has show(surface, damage), and
-//                slip(matrix), which moves what is shown until the next show
+//                setTransform(matrix), which moves what is shown until the next show
 // PenView        calls onPen({phase, pointerId, device, samples}) with every sample,
 //                as repeating x, y, pressure, ms; and onWheel({pivot, slide, zoom})
 // keys           hasKeyboard; bind(actionsByKey), until the function that it returns is called

@@ -1,18 +1,24 @@
-import {marksOf, pointsOfMarks} from '../ink/marks';
-import rub from '../ink/rub';
+import createRubbedLine from '../ink/rubbed-line';
 import defineEraser from './eraser';
 
-function startOn(stroke, {gumStrength: strength}) {
-  const marks = marksOf(stroke);
-  return (path, radius) => {
-    if (!rub(marks, path, {radius, strength})) return null;
-    const hasInk = marks.some(({sample}) => sample.fade > 0);
-    return hasInk ? [{...stroke, points: pointsOfMarks(marks)}] : [];
+function createStrokeEraser(stroke, {gumStrength: strength}) {
+  const line = createRubbedLine(stroke);
+  return {
+    // The painter fills the outline of `source` through the current fade map.
+    eraseAlong: (path, radius) =>
+      line.rubAlong(path, {radius, strength})
+        ? [{...stroke, source: stroke, getFadeMap: line.getFadeMap}]
+        : null,
+
+    getResult() {
+      const points = line.getPoints();
+      return points ? [{...stroke, points}] : [];
+    },
   };
 }
 
 export default defineEraser({
   kind: 'gum',
-  sizeOf: ({gumSize}) => gumSize,
-  startOn,
+  getSize: ({gumSize}) => gumSize,
+  createStrokeEraser,
 });

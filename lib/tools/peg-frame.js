@@ -1,6 +1,6 @@
 import {applyToPoints} from 'transformation-matrix';
 
-import {boundsOfStrokes, cornersOf, isNowhere, widen} from '../ink/bounds';
+import {getStrokesBounds, cornersOf, isNowhere, widen} from '../ink/bounds';
 import {centreOfPoints, distance, pointBetween} from '../ink/measure';
 import {scaleOf} from '../ink/placement';
 import {isOffPeg, offPegMatrixOf} from '../scene/registration';
@@ -14,7 +14,7 @@ export default function pegFrameOf({scene, zoom}, drawing) {
   const loose = (scene.strokes[drawing.id] ?? []).filter((stroke) =>
     isOffPeg(drawing, stroke),
   );
-  const bounds = boundsOfStrokes(loose);
+  const bounds = getStrokesBounds(loose);
   if (isNowhere(bounds)) return null;
   const matrix = offPegMatrixOf(drawing);
   const margin = MARGIN / zoom / scaleOf(matrix);

@@ -25,7 +25,7 @@ function begin({drawing, settings}, first) {
     move(samples) {
       for (const sample of samples) {
         const {x, y} = applyToPoint(toDrawing, sample);
-        line.add(x, y, sample.pressure, sample.time - first.time);
+        line.addSample(x, y, sample.pressure, sample.time - first.time);
       }
       return {wetInk};
     },
@@ -40,7 +40,7 @@ function begin({drawing, settings}, first) {
     finish: () => ({
       kind: 'stroke',
       makePatch: (scene, cell) =>
-        addStroke(scene, cell, {...brush, points: line.points().slice()}),
+        addStroke(scene, cell, {...brush, points: line.getPoints().slice()}),
     }),
   };
 }

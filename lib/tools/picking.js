@@ -1,7 +1,7 @@
 import {applyToPoint, applyToPoints, inverse} from 'transformation-matrix';
 
 import {boundsOfPoints, overlaps, widen} from '../ink/bounds';
-import {marksOf} from '../ink/marks';
+import {createMarks} from '../ink/marks';
 import {distanceToSegment, isInsideLoop} from '../ink/measure';
 import {scaleOf} from '../ink/placement';
 import {SAMPLE_SIZE} from '../ink/samples';
@@ -17,7 +17,7 @@ function gapToInk({strokes, matrix}, onPaper, reach) {
   const near = widen(boundsOfPoints([point]), reach / scaleOf(matrix));
   let gap = Infinity;
   for (const stroke of strokes.filter(({bbox}) => overlaps(bbox, near))) {
-    const marks = marksOf(stroke);
+    const marks = createMarks(stroke);
     for (const [index, mark] of marks.entries()) {
       const next = marks[index + 1] ?? mark;
       gap = Math.min(gap, distanceToSegment(point, mark, next) - mark.radius);

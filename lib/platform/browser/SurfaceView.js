@@ -22,7 +22,7 @@ export default function SurfaceView({ref, width, height}) {
           .putImageData(pixels, 0, 0, left, top, right - left, bottom - top);
         Object.assign(canvas.style, {transform: '', visibility: ''});
       },
-      slip(matrix) {
+      setTransform(matrix) {
         canvasRef.current.style.transform = toCSS(matrix);
       },
     }),

@@ -14,15 +14,15 @@ export default function SurfaceView({ref, width, height}) {
   const [pictures] = useState([]);
 
   useImperativeHandle(ref, () => {
-    function slip(matrix) {
+    function setTransform(matrix) {
       pictures.push(tiles.picture(matrix, {width, height}));
       setPicture(pictures.at(-1));
     }
     return {
-      slip,
+      setTransform,
       show(surface, damage) {
         tiles.copy(surface, damage);
-        slip(identity());
+        setTransform(identity());
       },
     };
   }, [tiles, pictures, width, height]);

@@ -14,7 +14,7 @@ import createPaperInput from '../../editor/paper-input';
 import {useServices} from '../../services/context';
 import {useEditor, useSession} from '../session';
 import Guides from './Guides';
-import present from './presenter';
+import startPresenter from './presenter';
 
 const styles = {paper: {...cover, overflow: 'hidden'}};
 
@@ -27,7 +27,7 @@ function Picture({width, height}) {
 
   useLayoutEffect(() => {
     const screen = {surfaceView: view.current, width, height, pixelRatio};
-    return present({editor, settings, surfaces, painter, screen});
+    return startPresenter({editor, settings, surfaces, painter, screen});
   }, [editor, settings, surfaces, painter, width, height, pixelRatio]);
 
   return <SurfaceView ref={view} width={width} height={height} />;

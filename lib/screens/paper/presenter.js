@@ -1,150 +1,136 @@
-import {compose, inverse, scale} from 'transformation-matrix';
+import {compose, identity, inverse, scale} from 'transformation-matrix';
 
 import {colors} from '../../controls/theme';
-import deskOf from '../../editor/desk';
-import {frameAfter} from '../../editor/playback';
-import {moveBounds, unite} from '../../ink/bounds';
+import {containsBounds, moveBounds} from '../../ink/bounds';
 import {isSameMatrix} from '../../ink/placement';
+import createCachingCompositor from '../../paint/caching-compositor';
 import {hasPixels} from '../../paint/canvas';
-import {pilesOnDesk} from '../../paint/desk-piles';
-import createLightBox from '../../paint/light-box';
 import paintPaper from '../../paint/paper';
-import {applyPatch} from '../../scene/patch';
-import {drawingsOnFrame} from '../../scene/queries';
+import createLayerSelector from './layer-selector';
 
-const REST_MS = 120;
-const FRAMES_LOADED_AHEAD = 6;
+const IDLE_DELAY_MS = 120;
+// During a pan or zoom, full renders take at most this fraction of the time.
+const MAX_RENDER_LOAD = 0.15;
 
-const drawingsAhead = (state) =>
-  Array.from({length: FRAMES_LOADED_AHEAD}, (_, index) =>
-    frameAfter(state, state.passingFrame ?? state.cell.frame, index + 1),
-  ).flatMap((frame) => drawingsOnFrame(state.scene, frame));
-
-// Keeps a SurfaceView showing the desk, outside React: at most one painting for
-// each display frame, and none while the paper is only being moved.
+// The render loop of the paper, outside React. It renders at most once per
+// display frame. While the view moves, it transforms the last image instead.
 // Returns the function that stops it.
-export default function present({editor, settings, surfaces, painter, screen}) {
-  const {surfaceView, width, height, pixelRatio} = screen;
+export default function startPresenter({
+  editor,
+  settings,
+  surfaces,
+  painter,
+  screen: {surfaceView, width, height, pixelRatio},
+}) {
   const surface = surfaces.make(
     Math.round(width * pixelRatio),
     Math.round(height * pixelRatio),
   );
-  // The light box, and the view and paper that it was set up for.
-  let lit = null;
-  let shown = {};
-  let run = 0;
+  const selectLayers = createLayerSelector(editor, settings);
+  let compositor = null;
+  // What `surface` holds: {view, project, layers}.
+  let rendered = null;
+  let fullRenderDuration = 0;
+  let nextFullRenderTime = 0;
+  let isViewMoving = false;
   let frameRequest = null;
-  let restTimer = null;
-  let isResting = true;
+  let idleTimer = null;
 
-  function relight(view, paper) {
-    lit?.box.dispose();
-    const inPixels = compose(scale(pixelRatio), view);
-    const paintGround = (canvas) =>
-      paintPaper(canvas, {
-        paper,
-        deskColor: colors.desk,
-        view: inPixels,
-        pixelRatio,
-      });
-    const box = createLightBox({
+  function resetCompositor(viewInPoints, paper) {
+    const view = compose(scale(pixelRatio), viewInPoints);
+    const background = {paper, deskColor: colors.desk, view, pixelRatio};
+    compositor?.dispose();
+    compositor = createCachingCompositor({
       surface,
       surfaces,
       painter,
-      view: inPixels,
-      paintGround,
+      view,
+      paintBackground: (canvas, area) => paintPaper(canvas, area, background),
     });
-    const onScreen = [0, 0, width, height];
-    const withPaper = unite(
-      onScreen,
-      moveBounds([0, 0, paper.width, paper.height], view),
+  }
+
+  function deferFullRender() {
+    const delay = Math.max(fullRenderDuration / MAX_RENDER_LOAD, IDLE_DELAY_MS);
+    nextFullRenderTime = performance.now() + delay;
+  }
+
+  function render(view, {layers, runId}) {
+    const {project} = editor.store.getState().scene;
+    const startTime = performance.now();
+    const isFullRender =
+      !rendered ||
+      !isSameMatrix(view, rendered.view) ||
+      project.paperColor !== rendered.project.paperColor;
+    if (isFullRender) resetCompositor(view, project);
+    const damage = compositor.render(layers, runId);
+    if (hasPixels(damage)) surfaceView.show(surface, damage);
+    else surfaceView.setTransform(identity());
+    rendered = {view, project, layers};
+    if (isFullRender) {
+      fullRenderDuration = performance.now() - startTime;
+      deferFullRender();
+    }
+  }
+
+  // A move can expose paper that the last image cropped.
+  function canReuseImage() {
+    const {view, project} = rendered;
+    const paperBounds = moveBounds([0, 0, project.width, project.height], view);
+    return (
+      containsBounds([0, 0, width, height], paperBounds) ||
+      performance.now() < nextFullRenderTime
     );
-    const showsAll = withPaper.every((side, index) => side === onScreen[index]);
-    lit = {box, view, showsAll, paperColor: paper.paperColor};
   }
 
-  // Null while some of the ink is still loading.
-  function pilesFor(state, record, {patch, wetInk}) {
-    const sources = {state, record, patch, wetInk};
-    if (Object.keys(sources).some((name) => sources[name] !== shown[name])) {
-      const scene = patch ? applyPatch(state.scene, patch) : state.scene;
-      const desk = deskOf({...state, scene}, record);
-      const piles = pilesOnDesk(desk, {
-        passingFrame: state.passingFrame,
-        wetInk,
-      });
-      const cels = piles.flatMap((pile) => pile.cels);
-      const wanted = [
-        ...drawingsAhead(state),
-        ...cels.map(({drawing}) => drawing),
-      ];
-      editor.loadInk(wanted.map(({id}) => id));
-      if (state.passingFrame === null) run++;
-      shown = {
-        ...sources,
-        piles: cels.every(({strokes}) => strokes) ? piles : null,
-      };
-    }
-    return shown.piles;
-  }
-
-  function paint() {
+  function handleFrame() {
     frameRequest = null;
-    const state = editor.store.getState();
-    const draft = editor.draft.getState();
     const {view} = editor.disc.store.getState();
-    const lastPiles = shown.piles;
-    const piles = pilesFor(state, settings.getState(), draft);
-    const hasMoved = lit && !isSameMatrix(view, lit.view);
-    if (hasMoved && !isResting && piles === lastPiles) {
-      surfaceView.slip(compose(view, inverse(lit.view)));
-    } else if (piles) {
-      const {project} = state.scene;
-      if (hasMoved || lit?.paperColor !== project.paperColor)
-        relight(view, project);
-      const damage = lit.box.show(piles, run);
-      if (hasPixels(damage)) surfaceView.show(surface, damage);
-      else surfaceView.slip(scale(1));
+    const selection = selectLayers();
+    if (!selection) return;
+    const isContentUnchanged = selection.layers === rendered?.layers;
+    if (isViewMoving && isContentUnchanged && canReuseImage()) {
+      surfaceView.setTransform(compose(view, inverse(rendered.view)));
+    } else {
+      render(view, selection);
     }
   }
 
-  function paintSoon() {
-    frameRequest ??= requestAnimationFrame(paint);
+  function requestFrame() {
+    frameRequest ??= requestAnimationFrame(handleFrame);
   }
 
-  function rest() {
-    restTimer = null;
-    if (editor.store.getState().passingFrame === null) lit?.box.getReady();
-    if (!isResting) paintSoon();
-    isResting = true;
+  function handleIdle() {
+    if (isViewMoving) {
+      isViewMoving = false;
+      requestFrame();
+    } else if (editor.store.getState().passingFrame === null) {
+      compositor?.prepareLayers();
+    }
   }
 
-  function restLater() {
-    clearTimeout(restTimer);
-    restTimer = setTimeout(rest, REST_MS);
+  function handleChange() {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(handleIdle, IDLE_DELAY_MS);
+    requestFrame();
   }
 
-  const stops = [
-    editor.draft.subscribe(paintSoon),
-    settings.subscribe(paintSoon),
-    editor.store.subscribe(() => {
-      restLater();
-      paintSoon();
-    }),
+  const unsubscribers = [
+    editor.draft.subscribe(requestFrame),
+    settings.subscribe(requestFrame),
+    editor.store.subscribe(handleChange),
     editor.disc.store.subscribe(() => {
-      // Paper that was off the screen must not wait for the move to end.
-      if (lit?.showsAll || restTimer === null) restLater();
-      if (frameRequest === null) isResting = false;
-      paintSoon();
+      if (!isViewMoving) deferFullRender();
+      isViewMoving = true;
+      handleChange();
     }),
   ];
-  paint();
+  handleFrame();
 
   return () => {
-    stops.forEach((stop) => stop());
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
     cancelAnimationFrame(frameRequest);
-    clearTimeout(restTimer);
-    lit?.box.dispose();
+    clearTimeout(idleTimer);
+    compositor?.dispose();
     surface.dispose();
   };
 }

@@ -1,0 +1,45 @@
+import {shallow} from 'zustand/shallow';
+
+import deskOf from '../../editor/desk';
+import {frameAfter} from '../../editor/playback';
+import {getDeskLayers} from '../../paint/desk-layers';
+import {applyPatch} from '../../scene/patch';
+import {drawingsOnFrame} from '../../scene/queries';
+
+const PREFETCH_FRAME_COUNT = 6;
+
+const getUpcomingDrawings = (state) =>
+  Array.from({length: PREFETCH_FRAME_COUNT}, (_, index) =>
+    frameAfter(state, state.passingFrame ?? state.cell.frame, index + 1),
+  ).flatMap((frame) => drawingsOnFrame(state.scene, frame));
+
+// Returns a memoised function that gives the {layers, runId} to render. It
+// starts loading their strokes, and gives null until all of them are loaded.
+export default function createLayerSelector(editor, settings) {
+  let cached = {inputs: null, selection: null};
+  let runId = 0;
+
+  function computeSelection(state, draft) {
+    const scene = applyPatch(state.scene, draft.patch ?? {});
+    const desk = deskOf({...state, scene}, settings.getState());
+    const layers = getDeskLayers(desk, state.passingFrame, draft);
+    const cels = layers.flatMap((layer) => layer.cels);
+    const drawings = [
+      ...cels.map(({drawing}) => drawing),
+      ...getUpcomingDrawings(state),
+    ];
+    editor.loadInk(drawings.map(({id}) => id));
+    if (state.passingFrame === null) runId++;
+    return cels.every(({strokes}) => strokes) ? {layers, runId} : null;
+  }
+
+  return () => {
+    const state = editor.store.getState();
+    const draft = editor.draft.getState();
+    const inputs = [state, settings.getState(), draft.patch, draft.wetInk];
+    if (!shallow(inputs, cached.inputs)) {
+      cached = {inputs, selection: computeSelection(state, draft)};
+    }
+    return cached.selection;
+  };
+}
