@@ -35,6 +35,13 @@ export default async function driveApp(page) {
       await page.locator('canvas').first().waitFor();
     },
 
+    async setBrush(fields) {
+      await app.press('Brush');
+      for (const [name, text] of Object.entries(fields))
+        await app.type(name, text);
+      await page.keyboard.press('Escape');
+    },
+
     // The red, green and blue on the screen at a point of the window.
     async colorAt({x, y}) {
       const shot = await page.screenshot({
