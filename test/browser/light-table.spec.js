@@ -62,7 +62,7 @@ test('Acceptance check 6: Keyframes', async ({app, page}) => {
   await app.press('Keys', 'radio');
   const {x, y, width} = await app.control('Flip', 'slider').boundingBox();
   const path = between(
-    {x: x + 4, y: y + 20},
+    {x: x + 20, y: y + 20},
     {x: x + width - 4, y: y + 20},
     12,
   );
@@ -86,7 +86,7 @@ test('Acceptance check 6: Keyframes', async ({app, page}) => {
 test('a tap on a flip tick goes to its frame', async ({app, page}) => {
   await drawDots({app, page}, 3);
   const {x, y} = await app.control('Flip', 'slider').boundingBox();
-  await app.fingers.tap([{x: x + 10, y: y + 20}]);
+  await app.fingers.tap([{x: x + 20, y: y + 20}]);
   await expectDot(app, 0, 'black');
   await expectDot(app, 1, 'green');
 });

@@ -49,7 +49,18 @@ export async function handsOn(page) {
     move: touchEvent('touchMove'),
     up: touchEvent('touchEnd'),
     cancel: touchEvent('touchCancel'),
-    tap: (points) => Promise.all([fingers.down(points), fingers.up()]),
+    // The page's clock is frozen meanwhile, so a slow machine cannot turn a tap into a hold.
+    async tap(points) {
+      await page.evaluate(() => {
+        const frozenTime = performance.now();
+        performance.now = () => frozenTime;
+      });
+      await Promise.all([fingers.down(points), fingers.up()]);
+      await page.evaluate(async () => {
+        await new Promise(requestAnimationFrame);
+        delete performance.now;
+      });
+    },
     // One path for each finger.
     async drag(...paths) {
       const at = (index) => paths.map((path) => path[index]);
