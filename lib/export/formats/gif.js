@@ -2,12 +2,15 @@ import {splitProgress, throwIfAborted} from '../context';
 import {renderFrames} from '../pipeline';
 import createPalette from './gif-palette';
 import createGifWriter from './gif-writer';
+import estimateImageBytes from './size-model';
 
-// Fitted to line drawings; bench/export.bench.js prints estimated and real sizes.
-const BYTES_PER_FILE = 1000;
-const BYTES_PER_BLANK_PIXEL = 0.001;
-const BYTES_PER_LINE_PIXEL = 8;
-const MAX_BYTES_PER_PIXEL = 1;
+const SIZE_MODEL = {
+  bytesPerImage: 30,
+  bytesPerBlankPixel: 0.001,
+  bytesPerLinePixel: 6,
+  maxBytesPerPixel: 0.6,
+};
+const HEADER_BYTES = 800;
 
 // Resolves the ink colours, most used first.
 async function listInkColors({drawings}, {readStrokes, signal, onProgress}) {
@@ -36,13 +39,13 @@ export default {
   mimeType: 'image/gif',
   transparent: false,
 
-  estimateSize({width, height, renderScale, segments, lineLength}) {
-    const pixelCount = width * height * segments.length;
-    const imageBytes =
-      pixelCount * BYTES_PER_BLANK_PIXEL +
-      lineLength.inHolds * renderScale * BYTES_PER_LINE_PIXEL;
+  estimateSize(plan) {
     const fileBytes =
-      BYTES_PER_FILE + Math.min(imageBytes, pixelCount * MAX_BYTES_PER_PIXEL);
+      HEADER_BYTES +
+      estimateImageBytes(SIZE_MODEL, plan, {
+        imageCount: plan.segments.length,
+        lineLength: plan.lineLength.inHolds,
+      });
     return {fileBytes, peakBytes: fileBytes};
   },
 

@@ -1,12 +1,15 @@
 import {splitProgressWithWriter} from '../context';
 import {renderFrames} from '../pipeline';
 import {estimatePngBytes} from './png';
+import estimateImageBytes from './size-model';
 
-// Fitted to line drawings; bench/export.bench.js prints estimated and real sizes.
-const BYTES_PER_FILE = 2000;
-const BYTES_PER_BLANK_PIXEL = 0.0002;
-const BYTES_PER_LINE_PIXEL = 3;
-// Every FrameEncoder targets 0.15 bits per pixel.
+const SIZE_MODEL = {
+  bytesPerImage: 100,
+  bytesPerBlankPixel: 0.0002,
+  bytesPerLinePixel: 3,
+  maxBytesPerPixel: 0.5,
+};
+// The bit rate that the native encoders are given: 0.15 bits per pixel.
 const TARGET_BYTES_PER_PIXEL = 0.15 / 8;
 
 function estimateTempBytes(plan) {
@@ -26,10 +29,10 @@ export default {
 
   estimateSize(plan, {frameEncoder}) {
     const pixelCount = plan.width * plan.height * plan.frameCount;
-    const fileBytes =
-      BYTES_PER_FILE +
-      pixelCount * BYTES_PER_BLANK_PIXEL +
-      plan.lineLength.inHolds * plan.renderScale * BYTES_PER_LINE_PIXEL;
+    const fileBytes = estimateImageBytes(SIZE_MODEL, plan, {
+      imageCount: plan.frameCount,
+      lineLength: plan.lineLength.inHolds,
+    });
     // A hardware encoder may use its whole bit rate even on simple content.
     const maxBytes = Math.max(fileBytes, pixelCount * TARGET_BYTES_PER_PIXEL);
     const tempBytes = frameEncoder.usesTempFiles ? estimateTempBytes(plan) : 0;
