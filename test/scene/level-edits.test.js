@@ -11,15 +11,17 @@ import {
 } from '../../lib/scene/level-edits';
 import {drawingIn, levelsInOrder} from '../../lib/scene/queries';
 import {cellAt, columnText, sceneWith, straightLine} from '../support/scenes';
-import {editCell, editLevel} from '../support/sheet-edits';
+import {
+  createSceneWithLevels,
+  editCell,
+  editLevel,
+} from '../support/sheet-edits';
 
 const getLevelNames = (scene) => levelsInOrder(scene).map(({name}) => name);
 
 describe('addLevel', () => {
   test('names levels A to Z, then AA', () => {
-    let scene = sceneWith('.');
-    for (let count = 0; count < 27; count++)
-      scene = editCell(scene, addLevel, 1);
+    const scene = createSceneWithLevels(28);
     expect(getLevelNames(scene).slice(24)).toEqual(['Y', 'Z', 'AA', 'AB']);
   });
 

@@ -1,5 +1,6 @@
+import {addLevel} from '../../lib/scene/level-edits';
 import {applyPatch} from '../../lib/scene/patch';
-import {cellAt} from './scenes';
+import {cellAt, sceneWith} from './scenes';
 
 // Each function returns the edited scene. A null patch changes nothing.
 
@@ -16,3 +17,11 @@ export const editLevel = (scene, makePatch, ...args) =>
 
 export const withFrameCount = (scene, frameCount) =>
   applyPatch(scene, {project: {...scene.project, frameCount}});
+
+export function createSceneWithLevels(levelCount) {
+  let scene = sceneWith('.');
+  for (let count = 1; count < levelCount; count++) {
+    scene = editCell(scene, addLevel, 1);
+  }
+  return scene;
+}

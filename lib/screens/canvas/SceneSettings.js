@@ -22,10 +22,13 @@ export default function SceneSettings({onClose}) {
   const [fps, setFps] = useState(project.fps);
   const [paperColor, setPaperColor] = useState(project.paperColor);
 
-  function saveSettings(values) {
-    editor.edit('scene settings', (scene) => ({
-      project: {...scene.project, ...values, fps, paperColor},
-    }));
+  function saveSettings(typedValues) {
+    const values = {...typedValues, fps, paperColor};
+    if (Object.keys(values).some((name) => values[name] !== project[name])) {
+      editor.edit('scene settings', (scene) => ({
+        project: {...scene.project, ...values},
+      }));
+    }
     onClose();
   }
 
@@ -34,6 +37,7 @@ export default function SceneSettings({onClose}) {
     project,
     saveSettings,
   );
+
   return (
     <Dialog
       title="Scene"

@@ -10,6 +10,10 @@ import {useSheet} from './sheet-context';
 
 const ICON_PROPS = {size: 13, color: colors.caption, 'aria-hidden': true};
 
+// Pressable measures its bounds without the natively driven scroll transform, so
+// it would cancel a press on a scrolled header. The pan gesture cancels instead.
+const PRESS_RETENTION = {top: 20, bottom: 20, left: 1e6, right: 1e6};
+
 const styles = {
   header: {width: COLUMN_WIDTH, gap: 3, paddingHorizontal: 4, borderRadius: 0},
   name: {flexShrink: 1},
@@ -36,6 +40,7 @@ function LevelHeader({level, isActive}) {
       aria-haspopup="dialog"
       // Only the active level is a tab stop; the arrow keys change it.
       tabIndex={isActive ? 0 : -1}
+      pressRetentionOffset={PRESS_RETENTION}
       onPress={onPress}
       style={styles.header}>
       <Label

@@ -8,8 +8,9 @@ import {colors, row, TARGET} from '../../../controls/theme';
 import {labelOf} from '../../../scene/queries';
 import Miniature from '../../Miniature';
 import {useEditor, useEditorState} from '../../session';
+import PopoverHeading from './PopoverHeading';
 
-const THUMBNAIL_SIZE = {width: 88, height: 54};
+const THUMBNAIL_SIZE = {width: 88, height: 50};
 const PADDING = 4;
 const COLUMN_COUNT = 3;
 // Paging bounds the number of drawings loaded and painted at once.
@@ -20,7 +21,6 @@ export const PICKER_WIDTH =
 
 const styles = {
   header: {...row, minHeight: TARGET, paddingLeft: 3 * PADDING},
-  title: {flex: 1},
   options: {...row, flexWrap: 'wrap', paddingHorizontal: 2 * PADDING},
   option: {
     flexDirection: 'column',
@@ -34,6 +34,7 @@ const styles = {
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.well,
+    boxShadow: `0 0 0 1px ${colors.rule}`,
     pointerEvents: 'none',
   },
 };
@@ -79,9 +80,7 @@ export default function DrawingPicker({drawings, onSelect}) {
   return (
     <>
       <View style={styles.header}>
-        <Label as="strong" role="heading" aria-level={2} style={styles.title}>
-          Reuse drawing
-        </Label>
+        <PopoverHeading>Reuse drawing</PopoverHeading>
         {pageCount > 1 && (
           <>
             <Button

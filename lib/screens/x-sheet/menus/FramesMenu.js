@@ -15,15 +15,16 @@ import {useEditor, useEditorState} from '../../session';
 import {countOf} from '../../words';
 import {useSheet, useSheetState} from '../sheet-context';
 import menuStyles from './menu-styles';
+import PopoverHeading from './PopoverHeading';
 import RangeFields from './RangeFields';
 import RangeTiming from './RangeTiming';
 
-const styles = {hint: {paddingBottom: 8}};
+const styles = {header: {...menuStyles.section, paddingTop: 8}};
 
 // Commands for the marked range, which is null while a typed frame is invalid.
 export default function FramesMenu({anchor, onClose}) {
   const editor = useEditor();
-  const {markRange} = useSheet();
+  const {rows, markRange} = useSheet();
   const range = useSheetState(({markedRange}) => markedRange);
   const [frameCount, levelId, loop] = useEditorState((state) => [
     state.scene.project.frameCount,
@@ -44,7 +45,10 @@ export default function FramesMenu({anchor, onClose}) {
       label: range ? `Go to frame ${range.from}` : 'Go to frame',
       icon: ArrowRightToLine,
       disabled: !range,
-      onPress: () => editor.goTo({frame: range.from}),
+      onPress() {
+        editor.goTo({frame: range.from});
+        rows.pageToItem(range.from - 1);
+      },
     },
     !isRangeLooped && {
       label: `Loop ${lengthText}`,
@@ -81,6 +85,15 @@ export default function FramesMenu({anchor, onClose}) {
       width={320}
       onClose={onClose}
       style={menuStyles.popover}>
+      <View style={styles.header}>
+        <PopoverHeading autoFocus={false}>Frames</PopoverHeading>
+        <Label as="caption">Hold and drag the frame numbers, or type:</Label>
+        <RangeFields
+          initialRange={range}
+          frameCount={frameCount}
+          onChange={markRange}
+        />
+      </View>
       <MenuItems label="Frames" items={items} onSelect={onClose} />
       <View style={menuStyles.separator} />
       <View style={menuStyles.section}>
@@ -89,17 +102,6 @@ export default function FramesMenu({anchor, onClose}) {
           frameCount={frameCount}
           onEdit={commitEdit}
         />
-      </View>
-      <View style={menuStyles.separator} />
-      <View style={menuStyles.section}>
-        <RangeFields
-          initialRange={range}
-          frameCount={frameCount}
-          onChange={markRange}
-        />
-        <Label as="caption" style={styles.hint}>
-          Or hold a frame number, then drag.
-        </Label>
       </View>
     </Popover>
   );

@@ -11,7 +11,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {View} from 'react-native';
 
-import {Label, MenuItems, Popover, Slider} from '../../../controls';
+import {
+  Field,
+  Label,
+  MenuItems,
+  Popover,
+  Slider,
+  useForm,
+} from '../../../controls';
 import {
   addCleanUpLevel,
   deleteLevel,
@@ -23,9 +30,9 @@ import {
 import {levelsInOrder} from '../../../scene/queries';
 import {useEditor, useEditorState} from '../../session';
 import {countOf} from '../../words';
+import createLevelNameSchema from './level-name-schema';
 import menuStyles from './menu-styles';
 import Prompt from './Prompt';
-import RenameLevelForm from './RenameLevelForm';
 
 const OPACITY_RANGE = {min: 0, max: 1};
 
@@ -34,7 +41,7 @@ const styles = {title: {...menuStyles.section, paddingTop: 8}};
 export default function LevelMenu({anchor, levelId, onClose}) {
   const editor = useEditor();
   const [scene, cell] = useEditorState((state) => [state.scene, state.cell]);
-  // 'menu', 'rename' or 'delete'.
+  // 'menu', 'rename', 'discard' or 'delete'.
   const [page, setPage] = useState('menu');
   const level = scene.levels[levelId];
   const [opacity, setOpacity] = useState(level.opacity);
@@ -74,6 +81,17 @@ export default function LevelMenu({anchor, levelId, onClose}) {
   function commitEdit(...args) {
     closeMenu();
     editLevel(...args);
+  }
+
+  const nameForm = useForm(
+    {name: createLevelNameSchema(levels, levelId)},
+    level,
+    (fields) => commitEdit('rename level', updateLevel, fields),
+  );
+
+  function requestClose() {
+    if (page === 'rename' && nameForm.isDirty) setPage('discard');
+    else closeMenu();
   }
 
   const items = [
@@ -130,7 +148,7 @@ export default function LevelMenu({anchor, levelId, onClose}) {
       label={`Level ${level.name}`}
       anchor={anchor}
       width={280}
-      onClose={closeMenu}
+      onClose={requestClose}
       style={menuStyles.popover}>
       {page === 'menu' && (
         <>
@@ -152,11 +170,20 @@ export default function LevelMenu({anchor, levelId, onClose}) {
         </>
       )}
       {page === 'rename' && (
-        <RenameLevelForm
-          level={level}
-          levels={levels}
-          onSubmit={(fields) => commitEdit('rename level', updateLevel, fields)}
-          onCancel={closeMenu}
+        <Prompt
+          title="Rename level"
+          action={{label: 'Rename', onPress: nameForm.submitForm}}
+          hasFocusedField
+          onCancel={closeMenu}>
+          <Field label="Name" autoFocus {...nameForm.getFieldProps('name')} />
+        </Prompt>
+      )}
+      {page === 'discard' && (
+        <Prompt
+          title="Discard what you typed?"
+          action={{label: 'Discard', tone: 'danger', onPress: closeMenu}}
+          cancelLabel="Keep editing"
+          onCancel={() => setPage('rename')}
         />
       )}
       {page === 'delete' && (

@@ -1,7 +1,8 @@
 import {View} from 'react-native';
 
-import {Button, Label} from '../../../controls';
+import {Button} from '../../../controls';
 import {INSET, row} from '../../../controls/theme';
+import PopoverHeading from './PopoverHeading';
 
 const styles = {
   prompt: {gap: 12, paddingHorizontal: 16, paddingVertical: 12},
@@ -9,15 +10,20 @@ const styles = {
 };
 
 // A form or confirmation inside a popover. `action` is the confirm button's props.
-export default function Prompt({title, action, onCancel, children}) {
+export default function Prompt({
+  title,
+  action,
+  hasFocusedField,
+  cancelLabel = 'Cancel',
+  onCancel,
+  children,
+}) {
   return (
     <View style={styles.prompt}>
-      <Label as="heading" role="heading" aria-level={2}>
-        {title}
-      </Label>
+      <PopoverHeading autoFocus={!hasFocusedField}>{title}</PopoverHeading>
       {children}
       <View style={styles.actions}>
-        <Button label="Cancel" onPress={onCancel} />
+        <Button label={cancelLabel} onPress={onCancel} />
         <Button tone="primary" {...action} />
       </View>
     </View>
