@@ -1,3 +1,5 @@
+import {readFileSync} from 'node:fs';
+
 import {
   createEntries,
   createSceneFile,
@@ -35,7 +37,13 @@ const addComment = (zip, comment) =>
     Buffer.from(comment),
   ]);
 
+// ENTRIES, zipped by Info-ZIP with `zip -r -fz` and `zip -r -`.
+const readFixture = (fileName) =>
+  readFileSync(`${__dirname}/../../fixtures/info-zip/${fileName}`);
+
 test.each([
+  ['zip64 records', readFixture('zip64.threepeg')],
+  ['data descriptors', readFixture('streamed.threepeg')],
   ['a byte-order mark', zipWithText((text) => `\ufeff${text}`)],
   ['CRLF line endings', zipWithText((text) => text.replaceAll('\n', '\r\n'))],
   ['a parent directory', zipWithPaths((path) => `Balle é 🏀/${path}`)],
