@@ -1,29 +1,46 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import {memo} from 'react';
 import {Pressable, View} from 'react-native';
 
 import {Button, Label, Menu, useAnchor} from '../../controls';
-import {floating, RADIUS, TARGET} from '../../controls/theme';
+import {LARGEST_TEXT_SCALE} from '../../controls/Label';
+import {floating, RADIUS, TARGET, type} from '../../controls/theme';
 import {countOf, formatDate} from '../words';
-import Thumbnail from './Thumbnail';
+import Thumbnail, {ASPECT_RATIO} from './Thumbnail';
+
+const TEXT_HEIGHT = type.heading.lineHeight + type.caption.lineHeight;
+const TEXT_PADDING = 12;
 
 const styles = {
-  openButton: {borderRadius: RADIUS, overflow: 'hidden'},
+  openButton: {flex: 1, borderRadius: RADIUS, overflow: 'hidden'},
   pressed: {opacity: 0.7},
-  labels: {paddingVertical: 12, paddingLeft: 14, paddingRight: TARGET},
+  labels: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingLeft: 14,
+    paddingRight: TARGET,
+  },
   // A right-to-left name would otherwise align away from its caption.
   name: {textAlign: 'left'},
   menuButton: {position: 'absolute', right: 0, bottom: 10},
 };
 
-export default function SceneCard({project, width, menuItems, onOpen}) {
+export const getCardHeight = (width, fontScale) =>
+  Math.ceil(
+    width / ASPECT_RATIO +
+      TEXT_HEIGHT * Math.min(fontScale, LARGEST_TEXT_SCALE) +
+      2 * TEXT_PADDING,
+  );
+
+function SceneCard({project, width, height, getMenuItems, onOpen}) {
   const {name, frameCount, fps, updatedAt} = project;
   const menu = useAnchor();
   return (
-    <View style={[floating, {width}]}>
+    <View style={[floating, {width, height}]}>
       <Pressable
         role="button"
         aria-label={`Open ${name}`}
-        onPress={onOpen}
+        onPress={() => onOpen(project)}
         style={({pressed}) => [styles.openButton, pressed && styles.pressed]}>
         <Thumbnail project={project} />
         <View style={styles.labels}>
@@ -46,10 +63,13 @@ export default function SceneCard({project, width, menuItems, onOpen}) {
         <Menu
           label={name}
           anchor={menu.anchor}
-          items={menuItems}
+          items={getMenuItems(project)}
           onClose={menu.close}
         />
       )}
     </View>
   );
 }
+
+// A multi-column FlatList re-renders every row when its window moves.
+export default memo(SceneCard);

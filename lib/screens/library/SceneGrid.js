@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {FlatList, useWindowDimensions} from 'react-native';
 
 import {usePagePadding} from '../../controls';
-import SceneCard from './SceneCard';
+import SceneCard, {getCardHeight} from './SceneCard';
 
 const GAP = 20;
 const MIN_CARD_WIDTH = 280;
@@ -11,7 +11,7 @@ const styles = {gaps: {gap: GAP}};
 
 export default function SceneGrid({projects, getMenuItems, onOpen}) {
   const padding = usePagePadding();
-  const {width: windowWidth} = useWindowDimensions();
+  const {width: windowWidth, fontScale} = useWindowDimensions();
   // Less than windowWidth where the scroll bar takes up space.
   const [contentWidth, setContentWidth] = useState(windowWidth);
   const margins = padding.paddingLeft + padding.paddingRight - GAP;
@@ -21,6 +21,14 @@ export default function SceneGrid({projects, getMenuItems, onOpen}) {
   );
   const cardWidth =
     (Math.min(contentWidth, windowWidth) - margins) / columnCount - GAP;
+  const cardHeight = getCardHeight(cardWidth, fontScale);
+
+  // Without this, a fling stops at the last row that has been measured.
+  const getRowLayout = (_, index) => ({
+    index,
+    length: cardHeight,
+    offset: padding.paddingTop + index * (cardHeight + GAP),
+  });
 
   // An added or renamed scene sorts first, which may be out of view.
   const listRef = useRef(null);
@@ -35,6 +43,7 @@ export default function SceneGrid({projects, getMenuItems, onOpen}) {
       key={columnCount}
       data={projects}
       numColumns={columnCount}
+      getItemLayout={getRowLayout}
       initialNumToRender={4}
       maxToRenderPerBatch={1}
       windowSize={5}
@@ -45,8 +54,9 @@ export default function SceneGrid({projects, getMenuItems, onOpen}) {
         <SceneCard
           project={item}
           width={cardWidth}
-          menuItems={getMenuItems(item)}
-          onOpen={() => onOpen(item)}
+          height={cardHeight}
+          getMenuItems={getMenuItems}
+          onOpen={onOpen}
         />
       )}
     />

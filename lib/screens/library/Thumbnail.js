@@ -4,7 +4,7 @@ import {Image, View} from 'react-native';
 import {colors, cover} from '../../controls/theme';
 import {useSession} from '../session';
 
-const ASPECT_RATIO = 16 / 9;
+export const ASPECT_RATIO = 16 / 9;
 
 const styles = {
   container: {
