@@ -7,6 +7,9 @@ import {createContext, use} from 'react';
 //   saveProject(scene, fill)   adds a scene, whole or not at all; `fill` is given a
 //                              function that saves strokes, a drawing at a time
 //   saveBatch(batch)           applies all of its changes or none
+// persistence    location ('app' or 'browser'), requestPersistence(), isPersistent()
+//   addUnloadListener(listener)  returns an unsubscribe function; the listener calls
+//                              event.preventDefault() to make the user confirm
 // settingsStore  get(), set(text)
 // files          paths are relative, and a full disk raises StorageFull:
 //   write(path, bytes), list(folder), remove(path), uri(path), freeSpace()

@@ -4,6 +4,8 @@ export class StorageFull extends Error {
   }
 }
 
+export class StorageCorrupt extends Error {}
+
 export class NewerDatabase extends Error {
   constructor() {
     super(

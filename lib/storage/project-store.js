@@ -1,6 +1,9 @@
 import {byId} from '../scene/records';
+import {StorageCorrupt} from '../services/errors';
 import {clearColumns, loadColumn, saveColumns} from './cells';
+import reserveJournal from './journal';
 import migrate from './migrations';
+import purgeProject from './purge-project';
 import {drawings, levels, projects, strokes} from './tables';
 
 const kept = (table = {}) => Object.values(table).filter(Boolean);
@@ -35,44 +38,58 @@ export default async function openSqlProjectStore(driver) {
   await migrate(driver);
 
   async function write(commands) {
-    const needed = commands.filter(({rows}) => rows.length > 0);
-    if (needed.length > 0) await driver.write(needed);
+    const nonEmptyCommands = commands.filter(({rows}) => rows.length > 0);
+    if (nonEmptyCommands.length > 0) await driver.write(nonEmptyCommands);
   }
 
-  const deleteProject = (id) => write([projects.remove([id])]);
+  // Queries ignore a project whose isWhole is 0, so this write is the atomic
+  // step of an insert or delete that spans several transactions.
+  const setIsWhole = (id, isWhole) =>
+    write([
+      {
+        sql: 'UPDATE projects SET isWhole = ? WHERE id = ?',
+        rows: [[Number(isWhole), id]],
+      },
+    ]);
 
-  // A scene that is not whole is never listed, so one left behind only takes room.
-  const tryToDelete = (ids) => Promise.allSettled(ids.map(deleteProject));
-
-  const unfinished = await projects.select(driver, 'WHERE NOT isWhole');
-  await tryToDelete(unfinished.map(({id}) => id));
+  const incompleteProjects = await projects.select(driver, 'WHERE NOT isWhole');
+  await reserveJournal(driver);
+  for (const {id} of incompleteProjects) await purgeProject(driver, id);
 
   return {
-    deleteProject,
-
     listProjects: () => projects.select(driver, 'WHERE isWhole'),
 
     saveBatch: (batch) => write(commandsFor(batch)),
 
-    loadStrokes: (drawingId) =>
-      strokes.select(
-        driver,
-        'WHERE drawingId = ? ORDER BY [order], id',
-        drawingId,
-      ),
+    async loadStrokes(drawingId) {
+      try {
+        return await strokes.select(
+          driver,
+          'WHERE drawingId = ? ORDER BY [order], id',
+          drawingId,
+        );
+      } catch (error) {
+        // The native driver exposes SQLITE_CORRUPT only as message text.
+        const isCorrupt = error.message.includes('disk image is malformed');
+        throw isCorrupt ? new StorageCorrupt(error.message) : error;
+      }
+    },
 
     async saveProject(scene, fill) {
       const {id} = scene.project;
       await write(commandsFor({...scene, strokes: {}}));
       try {
-        await fill?.((ink) => write([strokes.save(ink)]));
-        await write([
-          {sql: 'UPDATE projects SET isWhole = 1 WHERE id = ?', rows: [[id]]},
-        ]);
+        await fill?.((records) => write([strokes.save(records)]));
+        await setIsWhole(id, true);
       } catch (error) {
-        await tryToDelete([id]);
+        await purgeProject(driver, id);
         throw error;
       }
+    },
+
+    async deleteProject(id) {
+      await setIsWhole(id, false);
+      await purgeProject(driver, id);
     },
 
     async loadProject(id) {
@@ -90,6 +107,11 @@ export default async function openSqlProjectStore(driver) {
           id,
         ),
       ]);
+      if (levelList.length === 0) {
+        throw new StorageCorrupt(
+          'The scene is damaged: its levels are missing.',
+        );
+      }
       const columns = await Promise.all(
         levelList.map(async (level) => [
           level.id,

@@ -3,8 +3,16 @@ import {createStore} from 'zustand';
 
 import {pressureCurves} from '../ink/samples';
 import {FRAME_RATES} from '../scene/limits';
+import {
+  booleanOr,
+  hexColor,
+  hexColorOr,
+  numberInRangeOr,
+  optionOr,
+} from './schemas';
 
 const VERSION = 1;
+const RETRY_DELAY_MS = 3000;
 
 export const RANGES = {
   penSize: {min: 0.5, max: 40},
@@ -20,34 +28,31 @@ export const GHOST_COUNTS = [0, 1, 2, 3];
 
 const FIRST_COLORS = ['#222222', '#247ba0', '#ff1654', '#2d907d', '#b8780c'];
 
-const color = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/));
-const flag = (value) => v.fallback(v.boolean(), value);
-const oneOf = (options, value) => v.fallback(v.picklist(options), value);
-const within = ({min, max}, value) =>
-  v.fallback(v.pipe(v.number(), v.minValue(min), v.maxValue(max)), value);
-
 const entries = {
-  fingerDraws: flag(true),
-  hasMetStylus: flag(false),
-  hasDrawn: flag(false),
-  leftHanded: flag(false),
-  defaultFps: oneOf(FRAME_RATES, 24),
-  lightTable: flag(true),
-  onionBefore: oneOf(GHOST_COUNTS, 1),
-  onionAfter: oneOf(GHOST_COUNTS, 1),
-  onionOpacity: within(RANGES.onionOpacity, 0.35),
-  onionColors: oneOf(['redGreen', 'orangeBlue'], 'redGreen'),
-  flipThrough: oneOf(['keys', 'all'], 'all'),
-  drawingStep: oneOf([1, 2, 3], 2),
-  pressureCurve: oneOf(Object.keys(pressureCurves), 'linear'),
-  penSize: within(RANGES.penSize, 6),
-  penColor: v.fallback(color, FIRST_COLORS[0]),
-  latestColors: v.fallback(v.pipe(v.array(color), v.length(5)), FIRST_COLORS),
-  penOpacity: within(RANGES.penOpacity, 1),
-  smoothing: within(RANGES.smoothing, 0.3),
-  gumSize: within(RANGES.gumSize, 60),
-  gumStrength: within(RANGES.gumStrength, 0.5),
-  hardEraserSize: within(RANGES.hardEraserSize, 24),
+  fingerDraws: booleanOr(true),
+  hasMetStylus: booleanOr(false),
+  hasDrawn: booleanOr(false),
+  leftHanded: booleanOr(false),
+  defaultFps: optionOr(FRAME_RATES, 24),
+  lightTable: booleanOr(true),
+  onionBefore: optionOr(GHOST_COUNTS, 1),
+  onionAfter: optionOr(GHOST_COUNTS, 1),
+  onionOpacity: numberInRangeOr(RANGES.onionOpacity, 0.35),
+  onionColors: optionOr(['redGreen', 'orangeBlue'], 'redGreen'),
+  flipThrough: optionOr(['keys', 'all'], 'all'),
+  drawingStep: optionOr([1, 2, 3], 2),
+  pressureCurve: optionOr(Object.keys(pressureCurves), 'linear'),
+  penSize: numberInRangeOr(RANGES.penSize, 6),
+  penColor: hexColorOr(FIRST_COLORS[0]),
+  latestColors: v.fallback(
+    v.pipe(v.array(hexColor), v.length(5)),
+    FIRST_COLORS,
+  ),
+  penOpacity: numberInRangeOr(RANGES.penOpacity, 1),
+  smoothing: numberInRangeOr(RANGES.smoothing, 0.3),
+  gumSize: numberInRangeOr(RANGES.gumSize, 60),
+  gumStrength: numberInRangeOr(RANGES.gumStrength, 0.5),
+  hardEraserSize: numberInRangeOr(RANGES.hardEraserSize, 24),
 };
 
 export const DEFAULT_SETTINGS = v.parse(v.object(entries), {});
@@ -57,19 +62,27 @@ const storedRecord = v.fallback(
   DEFAULT_SETTINGS,
 );
 
-// The settings as a store that saves itself. `onSave` is told each write's error, or null.
+// Resolves a store that writes each change to `settingsStore`. Calls `onSave`
+// after every write, with its error or null.
 export async function openSettings(settingsStore, onSave) {
-  const text = await settingsStore.get().catch(() => null);
-  const settings = createStore(() => v.parse(storedRecord, text));
-  let writing = Promise.resolve();
-  settings.subscribe((record) => {
-    // In turn, and only the newest: a slider changes the record faster than it saves.
-    writing = writing.then(async () => {
+  const json = await settingsStore.get().catch(() => null);
+  const settings = createStore(() => v.parse(storedRecord, json));
+  let writeQueue = Promise.resolve();
+
+  function saveRecord(record) {
+    writeQueue = writeQueue.then(async () => {
+      // Skips a stale record: a slider produces them faster than they are written.
       if (record !== settings.getState()) return;
-      await settingsStore
-        .set(JSON.stringify({version: VERSION, ...record}))
-        .then(() => onSave(null), onSave);
+      try {
+        await settingsStore.set(JSON.stringify({version: VERSION, ...record}));
+        onSave(null);
+      } catch (error) {
+        setTimeout(() => saveRecord(record), RETRY_DELAY_MS);
+        onSave(error);
+      }
     });
-  });
+  }
+
+  settings.subscribe(saveRecord);
   return settings;
 }

@@ -1,3 +1,9 @@
+import * as v from 'valibot';
+
+import {FRAME_COUNT, FRAME_RATES, PAPER_SIDE} from '../scene/limits';
+import {DEFAULT_PROJECT} from '../scene/records';
+import {hexColorOr, numberInRangeOr, optionOr} from './schemas';
+
 // How each kind of record becomes a row and comes back.
 
 function defineTable(name, {columns, flags = [], flatten, restore}) {
@@ -36,6 +42,22 @@ function defineTable(name, {columns, flags = [], flatten, restore}) {
   };
 }
 
+const timestampSchema = v.fallback(
+  v.pipe(v.string(), v.isoTimestamp()),
+  new Date(0).toISOString(),
+);
+
+// An invalid value falls back to its default, so that the Library still renders.
+const projectSchema = v.looseObject({
+  width: numberInRangeOr(PAPER_SIDE, DEFAULT_PROJECT.width),
+  height: numberInRangeOr(PAPER_SIDE, DEFAULT_PROJECT.height),
+  fps: optionOr(FRAME_RATES, DEFAULT_PROJECT.fps),
+  frameCount: numberInRangeOr(FRAME_COUNT, DEFAULT_PROJECT.frameCount),
+  paperColor: hexColorOr(DEFAULT_PROJECT.paperColor),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
 export const projects = defineTable('projects', {
   columns: [
     'name',
@@ -48,6 +70,7 @@ export const projects = defineTable('projects', {
     'updatedAt',
     'thumbnailPath',
   ],
+  restore: (row) => v.parse(projectSchema, row),
 });
 
 export const levels = defineTable('levels', {

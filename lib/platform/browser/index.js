@@ -5,6 +5,7 @@ import files from './files';
 import createFrameEncoder from './frame-encoder';
 import keys from './keys';
 import PenView from './PenView';
+import persistence from './persistence';
 import photoLibrary from './photo-library';
 import sharing from './sharing';
 import openSqlDriver from './sql-driver';
@@ -13,11 +14,12 @@ import SurfaceView from './SurfaceView';
 import createZip from './zip';
 
 export default {
-  openProjectStore: () => openSqlProjectStore(openSqlDriver()),
+  openProjectStore: () => openSqlDriver().then(openSqlProjectStore),
   settingsStore,
   documents,
   files,
   keys,
+  persistence,
   sharing,
   surfaces,
   photoLibrary,

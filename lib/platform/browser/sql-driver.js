@@ -1,24 +1,33 @@
 import {StorageFull} from '../../services/errors';
 
-// SQLite runs in a worker: only there can it write to the browser's files synchronously.
-export default function openSqlDriver() {
+function startWorker() {
   const worker = new Worker(new URL('./sql-worker.js', import.meta.url), {
     type: 'module',
   });
+  return new Promise((resolve, reject) => {
+    worker.onmessage = () => resolve(worker);
+    worker.onerror = () => reject(new Error('A part of the app did not load.'));
+  });
+}
 
-  const inWorker =
-    (call) =>
-    (...values) =>
-      new Promise((resolve, reject) => {
-        const {port1: answer, port2: reply} = new MessageChannel();
-        answer.onmessage = ({data}) => {
-          answer.close();
-          if ('result' in data) resolve(data.result);
-          else
-            reject(data.isFull ? new StorageFull() : new Error(data.message));
-        };
-        worker.postMessage({call, values}, [reply]);
-      });
+function callWorker(worker, method, args) {
+  const {port1: localPort, port2: workerPort} = new MessageChannel();
+  return new Promise((resolve, reject) => {
+    localPort.onmessage = ({data: {result, error}}) => {
+      localPort.close();
+      if (!error) resolve(result);
+      else if (error.isStorageFull) reject(new StorageFull());
+      else reject(new Error(error.message));
+    };
+    worker.postMessage({method, args}, [workerPort]);
+  });
+}
 
-  return {read: inWorker('read'), write: inWorker('write')};
+// SQLite runs in a worker, because only workers have synchronous OPFS access.
+export default async function openSqlDriver() {
+  const worker = await startWorker();
+  return {
+    read: (sql, values) => callWorker(worker, 'read', [sql, values]),
+    write: (commands) => callWorker(worker, 'write', [commands]),
+  };
 }

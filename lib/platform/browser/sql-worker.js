@@ -3,26 +3,61 @@ import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {StorageFull} from '../../services/errors';
 import createWasmDriver from './wasm-driver';
 
-async function open() {
-  const sqlite = await loadSqlite();
-  const pool = await sqlite.installOpfsSAHPoolVfs({
-    directory: 'database',
-    // Without this, a failed start deletes the whole folder.
-    preserveOnInitFailure: true,
-  });
-  return createWasmDriver(sqlite, new pool.OpfsSAHPoolDb('/threepeg.db'));
+const MAX_RETRY_COUNT = 50;
+const RETRY_DELAY_MS = 100;
+
+// The VFS reports every OPFS exception as SQLITE_IOERR and passes the original
+// only to its logger. That original tells an exceeded quota from other failures.
+let fileSystemError = null;
+globalThis.sqlite3ApiConfig = {
+  // The warnings repeat errors that are also thrown.
+  warn() {},
+  error(...args) {
+    fileSystemError ??= args.find((arg) => arg instanceof Error);
+  },
+};
+
+async function installVfs(sqlite, retryCount = 0) {
+  try {
+    return await sqlite.installOpfsSAHPoolVfs({
+      directory: 'database',
+      // Without this, a failed initialisation deletes the directory.
+      preserveOnInitFailure: true,
+      forceReinitIfPreviouslyFailed: true,
+    });
+  } catch (error) {
+    // A closing tab releases the tab lock before its worker releases the files.
+    const isLocked = error.name === 'NoModificationAllowedError';
+    if (!isLocked || retryCount === MAX_RETRY_COUNT) throw error;
+    await new Promise((resolve) => {
+      setTimeout(resolve, RETRY_DELAY_MS);
+    });
+    return installVfs(sqlite, retryCount + 1);
+  }
 }
 
-const opening = open();
+async function openDriver() {
+  const sqlite = await loadSqlite();
+  const {OpfsSAHPoolDb} = await installVfs(sqlite);
+  return createWasmDriver(sqlite, new OpfsSAHPoolDb('/threepeg.db'));
+}
 
-globalThis.onmessage = async ({data: {call, values}, ports: [reply]}) => {
+const serializeError = (error) => ({
+  message: error.message,
+  isStorageFull:
+    error instanceof StorageFull || error.name === 'QuotaExceededError',
+});
+
+const driverPromise = openDriver();
+
+globalThis.onmessage = async ({data: {method, args}, ports: [replyPort]}) => {
   try {
-    const driver = await opening;
-    reply.postMessage({result: await driver[call](...values)});
+    const driver = await driverPromise;
+    fileSystemError = null;
+    replyPort.postMessage({result: await driver[method](...args)});
   } catch (error) {
-    reply.postMessage({
-      message: error.message,
-      isFull: error instanceof StorageFull,
-    });
+    replyPort.postMessage({error: serializeError(fileSystemError ?? error)});
   }
 };
+
+globalThis.postMessage('ready');

@@ -1,8 +1,5 @@
 import {StorageFull} from '../../services/errors';
 
-// An exhausted browser quota arrives as a failed write, not as a full database.
-const FULL = /SQLITE_FULL|SQLITE_IOERR/;
-
 function run(database, {sql, rows = [[]]}) {
   const statement = database.prepare(sql);
   try {
@@ -29,7 +26,7 @@ export default function createWasmDriver({capi}, database) {
       } catch (error) {
         // On a full disk SQLite may have rolled back by itself.
         if (!capi.sqlite3_get_autocommit(database)) database.exec('ROLLBACK');
-        throw FULL.test(error.message) ? new StorageFull() : error;
+        throw error.resultCode === capi.SQLITE_FULL ? new StorageFull() : error;
       }
     },
   };

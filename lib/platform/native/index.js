@@ -5,6 +5,7 @@ import files from './files';
 import frameEncoder from './frame-encoder';
 import keys from './keys';
 import PenView from './PenView';
+import persistence from './persistence';
 import photoLibrary from './photo-library';
 import sharing from './sharing';
 import openSqlDriver from './sql-driver';
@@ -18,6 +19,7 @@ export default {
   documents,
   files,
   keys,
+  persistence,
   sharing,
   surfaces,
   photoLibrary,

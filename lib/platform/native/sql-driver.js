@@ -20,6 +20,13 @@ const toCommand = ({sql, rows}) =>
     ? {query: sql, params: rows.map((values) => values.map(toNative))}
     : {query: sql};
 
+// Errors carry no result code. SQLite reports ENOSPC from fsync() or open() as
+// an I/O or open error, so those count only if the device has no free space.
+async function isStorageFullError({message}) {
+  if (message.includes('disk is full')) return true;
+  return /disk I\/O error|unable to open/.test(message) && isDiskFull();
+}
+
 let database = null;
 
 export default function openSqlDriver() {
@@ -36,9 +43,7 @@ export default function openSqlDriver() {
       try {
         await database.executeBatchAsync(commands.map(toCommand));
       } catch (error) {
-        const isFull =
-          /disk is full/.test(error.message) || (await isDiskFull());
-        throw isFull ? new StorageFull() : error;
+        throw (await isStorageFullError(error)) ? new StorageFull() : error;
       }
     },
   };
