@@ -9,7 +9,7 @@ import Refusal from '../scene/refusal';
 import createAutosave from './autosave';
 import createDisc from './disc';
 import createHistory from './history';
-import createInkLoader from './ink-loader';
+import createInkLoader, {requireReplacedInk} from './ink-loader';
 import {createPlayback} from './playback';
 
 function topLevelOf(scene) {
@@ -44,10 +44,9 @@ export default function createEditor(projectStore, storedScene) {
   const history = createHistory();
   const autosave = createAutosave(projectStore, store.setState);
   const playback = createPlayback(store);
-  const ink = createInkLoader(projectStore, store);
-  let awaitedInk = null;
-
   const say = (text) => store.setState({notice: {text}});
+  const inkLoader = createInkLoader(projectStore, store, say);
+  let pendingLoad = null;
 
   function apply(change, inverse, cell) {
     const {scene: before, loop} = store.getState();
@@ -64,55 +63,48 @@ export default function createEditor(projectStore, storedScene) {
     });
   }
 
-  function commit(kind, makePatch, cell) {
+  function commitEdit(kind, makePatch, cell) {
     const {scene} = store.getState();
+    // An earlier queued edit may have deleted cell.levelId.
+    if (!scene.levels[cell.levelId]) return;
     const after = makePatch(scene, cell);
     if (!after) return;
     refuseLockedChanges(scene, after);
+    requireReplacedInk(scene, after);
     const before = invertPatch(scene, after);
     history.record({kind, before, after, cell});
     apply(after, before, after.goTo ?? cell);
   }
 
-  // Resolves whether the strokes could be read.
-  const loadInk = (drawingIds) =>
-    ink.load(drawingIds).then(
-      () => true,
-      (error) => {
-        say(`A drawing could not be read. ${error.message}`);
-        return false;
-      },
-    );
+  const hasDrawing = (id) => id in store.getState().scene.drawings;
 
-  function waitForInk(drawingIds) {
-    awaitedInk = loadInk(drawingIds).finally(() => {
-      awaitedInk = null;
-    });
-    return awaitedInk;
-  }
-
-  // One undo step, from `makePatch(scene, cell)`. It applies at once unless
-  // strokes must be loaded first, and then later edits wait their turn.
+  // Records `makePatch(scene, cell)` as one undo step. It applies synchronously
+  // unless strokes must be loaded first; later edits then queue behind it.
   async function edit(kind, makePatch, cell = store.getState().cell) {
-    if (awaitedInk) await awaitedInk;
+    while (pendingLoad) await pendingLoad;
     try {
-      commit(kind, makePatch, cell);
+      commitEdit(kind, makePatch, cell);
     } catch (error) {
       if (error instanceof Refusal) say(error.message);
       else if (!(error instanceof InkNotLoaded)) throw error;
-      else if (await waitForInk(error.drawingIds))
+      else if (error.drawingIds.every(hasDrawing)) {
+        pendingLoad = inkLoader.loadDrawings(error.drawingIds);
+        await pendingLoad;
+        pendingLoad = null;
         await edit(kind, makePatch, cell);
+      }
     }
   }
 
+  // Undo and redo are ignored while an edit is queued, since history lacks that edit.
   function undo() {
-    const step = history.back();
+    const step = pendingLoad ? null : history.back();
     if (step) apply(step.before, step.after, step.cell);
     return step?.kind;
   }
 
   function redo() {
-    const step = history.forward();
+    const step = pendingLoad ? null : history.forward();
     if (step) apply(step.after, step.before, step.after.goTo ?? step.cell);
     return step?.kind;
   }
@@ -136,8 +128,8 @@ export default function createEditor(projectStore, storedScene) {
     draft,
     disc: createDisc(),
     say,
-    loadInk,
-    readInk: ink.read,
+    loadInk: inkLoader.loadDrawings,
+    readInk: inkLoader.readStrokes,
     edit: unlessDrawing(edit),
     undo: unlessDrawing(undo),
     redo: unlessDrawing(redo),
@@ -158,12 +150,13 @@ export default function createEditor(projectStore, storedScene) {
       const patch = {project: {...scene.project, thumbnailPath}};
       autosave.add(patch);
       store.setState({scene: applyPatch(scene, patch)});
+      autosave.save();
     },
 
     async putAway() {
       playback.stop();
       await autosave.save();
-      ink.unloadAll();
+      inkLoader.evictAll();
     },
   };
 }

@@ -1,78 +1,146 @@
 import {applyPatch} from '../scene/patch';
+import {countFramesOf, labelOf, requireInk} from '../scene/queries';
+import Refusal from '../scene/refusal';
+import {isValidStroke} from '../scene/stroke-validation';
+import {StorageCorrupt} from '../services/errors';
 
-const BUDGET_BYTES = 48 * 2 ** 20;
-const BYTES_PER_RECORD = 400;
+const CACHE_LIMIT_BYTES = 48 * 2 ** 20;
+const STROKE_OVERHEAD_BYTES = 400;
 
-const bytesOf = (strokes) =>
-  strokes.reduce(
-    (sum, {points}) => sum + points.byteLength + BYTES_PER_RECORD,
-    0,
+// Sentinel for a drawing whose strokes failed to load. It renders blank and is read-only.
+const UNREADABLE = [];
+
+const byteSizes = new WeakMap();
+
+function getByteSize(strokes = []) {
+  if (!byteSizes.has(strokes)) {
+    const byteSize = strokes.reduce(
+      (sum, {points}) => sum + points.byteLength + STROKE_OVERHEAD_BYTES,
+      0,
+    );
+    byteSizes.set(strokes, byteSize);
+  }
+  return byteSizes.get(strokes);
+}
+
+const getDrawingName = (scene, drawingId) =>
+  `Drawing ${labelOf(scene, scene.drawings[drawingId])}`;
+
+// Throws unless the strokes that `patch` replaces are loaded: saving and
+// undoing it both depend on them.
+export function requireReplacedInk(scene, patch) {
+  const isAdded = (id) => !scene.drawings[id] && patch.drawings?.[id];
+  const drawingIds = Object.keys(patch.strokes ?? {}).filter(
+    (id) => !isAdded(id),
   );
+  requireInk(scene, drawingIds);
+  const unreadableId = drawingIds.find(
+    (id) => scene.strokes[id] === UNREADABLE,
+  );
+  if (unreadableId) {
+    const name = getDrawingName(scene, unreadableId);
+    throw new Refusal(`${name} could not be read, so it cannot be changed.`);
+  }
+}
 
-// Brings drawings' strokes into the open scene, and lets the longest unused go.
-export default function createInkLoader(projectStore, store) {
-  const loading = new Map();
-  // The size of each drawing, the longest unused first.
-  const used = new Map();
+// Loads strokes into `store`'s scene by drawing, and evicts the least recently used.
+export default function createInkLoader(projectStore, store, showNotice) {
+  const pendingLoads = new Map();
+  // In insertion order: least recently used first.
+  const usedIds = new Set();
+
+  const getScene = () => store.getState().scene;
 
   const setStrokes = (strokes) =>
-    store.setState(({scene}) => ({scene: applyPatch(scene, {strokes})}));
+    store.setState({scene: applyPatch(getScene(), {strokes})});
 
-  // Storage can give back only what it has been given.
-  function unload(drawingIds) {
+  // Does nothing while there are unsaved edits, since memory has the only copy.
+  function evictDrawings(drawingIds) {
     if (drawingIds.length === 0 || !store.getState().isSaved) return;
-    drawingIds.forEach((id) => used.delete(id));
+    drawingIds.forEach((id) => usedIds.delete(id));
     setStrokes(Object.fromEntries(drawingIds.map((id) => [id, null])));
   }
 
-  function overBudget(wanted) {
-    let excess = -BUDGET_BYTES;
-    for (const bytes of used.values()) excess += bytes;
-    const drawingIds = [];
-    for (const [id, bytes] of used) {
-      if (excess <= 0 || wanted.includes(id)) break;
-      drawingIds.push(id);
-      excess -= bytes;
+  function trimCache(requiredIds) {
+    const {strokes} = getScene();
+    let totalBytes = 0;
+    for (const id of usedIds) totalBytes += getByteSize(strokes[id]);
+    const evictedIds = [];
+    for (const id of usedIds) {
+      if (totalBytes <= CACHE_LIMIT_BYTES || requiredIds.includes(id)) break;
+      evictedIds.push(id);
+      totalBytes -= getByteSize(strokes[id]);
     }
-    return drawingIds;
+    evictDrawings(evictedIds);
   }
 
-  function markUsed(id, bytes = used.get(id) ?? 0) {
-    used.delete(id);
-    used.set(id, bytes);
+  // Omits invalid strokes from the result, and leaves their rows untouched.
+  async function fetchStrokes(drawingId) {
+    const name = getDrawingName(getScene(), drawingId);
+    const strokes = await projectStore.loadStrokes(drawingId).catch((cause) => {
+      const message =
+        cause instanceof StorageCorrupt
+          ? `${name} is damaged. Clear it from the X-Sheet to carry on without it.`
+          : `${name} could not be read. ${cause.message}`;
+      throw new Error(message, {cause});
+    });
+    const validStrokes = strokes.filter(isValidStroke);
+    if (validStrokes.length < strokes.length) {
+      showNotice(`${name} has damaged lines, which are left out.`);
+    }
+    return validStrokes;
   }
 
-  async function fetchStrokes(id) {
-    try {
-      const strokes = await projectStore.loadStrokes(id);
-      const {scene} = store.getState();
-      if (scene.drawings[id] && !scene.strokes[id]) {
-        markUsed(id, bytesOf(strokes));
-        setStrokes({[id]: strokes});
-      }
-    } finally {
-      loading.delete(id);
+  async function loadDrawing(drawingId) {
+    const strokes = await fetchStrokes(drawingId).catch((error) => {
+      showNotice(error.message);
+      return UNREADABLE;
+    });
+    pendingLoads.delete(drawingId);
+    // An undo during the fetch may have set newer strokes or removed the drawing.
+    const scene = getScene();
+    if (scene.drawings[drawingId] && !scene.strokes[drawingId]) {
+      setStrokes({[drawingId]: strokes});
     }
   }
 
   return {
-    async load(drawingIds) {
-      drawingIds.forEach((id) => markUsed(id));
-      const {strokes} = store.getState().scene;
-      const missing = drawingIds.filter((id) => !strokes[id]);
-      if (missing.length === 0) return;
-      for (const id of missing) {
-        if (!loading.has(id)) loading.set(id, fetchStrokes(id));
+    // Never rejects: a drawing that fails to load becomes UNREADABLE.
+    async loadDrawings(drawingIds) {
+      for (const id of drawingIds) {
+        usedIds.delete(id);
+        usedIds.add(id);
       }
-      await Promise.all(missing.map((id) => loading.get(id)));
-      unload(overBudget(drawingIds));
+      const {drawings, strokes} = getScene();
+      const missingIds = drawingIds.filter(
+        (id) => drawings[id] && !strokes[id],
+      );
+      if (missingIds.length === 0) return;
+      for (const id of missingIds) {
+        if (!pendingLoads.has(id)) pendingLoads.set(id, loadDrawing(id));
+      }
+      await Promise.all(missingIds.map((id) => pendingLoads.get(id)));
+      trimCache(drawingIds);
     },
 
-    // For one pass over a scene: gives the newest strokes and keeps nothing.
-    read: async (drawingId) =>
-      store.getState().scene.strokes[drawingId] ??
-      projectStore.loadStrokes(drawingId),
+    // Resolves the current strokes, unsaved edits included, without caching them.
+    // Rejects on a failed read, so that no copy or export silently lacks a drawing.
+    async readStrokes(drawingId) {
+      const scene = getScene();
+      const strokes = scene.strokes[drawingId];
+      if (strokes && strokes !== UNREADABLE) return strokes;
+      try {
+        return await fetchStrokes(drawingId);
+      } catch (error) {
+        // A corrupt drawing that no frame shows must not block backups forever.
+        const isSkippable =
+          error.cause instanceof StorageCorrupt &&
+          countFramesOf(scene, scene.drawings[drawingId]) === 0;
+        if (isSkippable) return [];
+        throw error;
+      }
+    },
 
-    unloadAll: () => unload(Object.keys(store.getState().scene.strokes)),
+    evictAll: () => evictDrawings(Object.keys(getScene().strokes)),
   };
 }
