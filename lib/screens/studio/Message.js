@@ -1,38 +1,47 @@
-import {View} from 'react-native';
+import {ScrollView} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {Label, Mark} from '../../controls';
 
 const styles = {
-  screen: {
-    flex: 1,
+  screen: {flex: 1},
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,
     padding: 24,
   },
-  words: {maxWidth: 420, textAlign: 'center'},
+  text: {maxWidth: 420, textAlign: 'center'},
 };
 
-// The app's mark alone on the screen, with the reason if there is one.
-export default function Message({title, text, children}) {
+// A full-screen message under the logo. Without props, it is the splash screen.
+export default function Message({title, text, detail, children}) {
   return (
-    <View style={styles.screen}>
-      <Mark size={88} />
-      {title && (
-        <>
-          <Label
-            as="heading"
-            role="heading"
-            aria-level={1}
-            style={styles.words}>
-            {title}
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Mark size={88} />
+        {title && (
+          <>
+            <Label
+              as="heading"
+              role="heading"
+              aria-level={1}
+              style={styles.text}>
+              {title}
+            </Label>
+            <Label role="alert" style={styles.text}>
+              {text}
+            </Label>
+          </>
+        )}
+        {Boolean(detail) && (
+          <Label as="caption" selectable style={styles.text}>
+            {detail}
           </Label>
-          <Label role="alert" style={styles.words}>
-            {text}
-          </Label>
-        </>
-      )}
-      {children}
-    </View>
+        )}
+        {children}
+      </ScrollView>
+    </SafeAreaView>
   );
 }

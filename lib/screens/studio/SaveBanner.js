@@ -1,44 +1,71 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
 import {Label} from '../../controls';
 import {colors, INSET, row} from '../../controls/theme';
 import {StorageFull} from '../../services/errors';
-import {useSession} from '../session';
+import {useEditor, useSession} from '../session';
 
 const styles = {
   banner: {...row, gap: INSET, padding: INSET, backgroundColor: colors.caution},
-  words: {flex: 1},
+  text: {flex: 1},
 };
 
-const saveErrorOf = ({saveError}) => saveError;
+const selectSaveError = ({saveError}) => saveError;
 
-function wordsFor(sceneError, settingsError) {
+function getMessage(sceneError, settingsError) {
   if (sceneError instanceof StorageFull) {
     return 'Not enough storage to save. Your edits are kept while the app stays open. Free some space or delete a scene, and saving resumes.';
   }
   if (sceneError) {
-    return `Saving failed and is being tried again. Your edits are kept while the app stays open. ${sceneError.message}`;
+    return `Saving failed and is being tried again. Your edits are kept while the app stays open, and Save Scene File in the Library includes them. ${sceneError.message}`;
   }
-  return (
-    settingsError &&
-    `Your settings could not be saved. ${settingsError.message}`
-  );
+  if (settingsError) {
+    return `Your settings could not be saved. ${settingsError.message}`;
+  }
+  return null;
+}
+
+// Returns `value`, but defers its changes while a stroke is in progress.
+function useDeferredWhileDrawing(value) {
+  const draft = useEditor()?.draft;
+  const [deferredValue, setDeferredValue] = useState(value);
+
+  useEffect(() => {
+    if (deferredValue === value) return undefined;
+    function updateIfIdle() {
+      if (!draft?.getState().isDrawing) setDeferredValue(value);
+    }
+    updateIfIdle();
+    return draft?.subscribe(updateIfIdle);
+  }, [draft, value, deferredValue]);
+
+  return deferredValue;
 }
 
 export default function SaveBanner() {
   const {library, settingsSave} = useSession();
-  const words = wordsFor(
-    useStore(library.store, saveErrorOf),
-    useStore(settingsSave, saveErrorOf),
+  const sceneError = useStore(library.store, selectSaveError);
+  const settingsError = useStore(settingsSave, selectSaveError);
+  // Showing or hiding the banner moves the paper, which would distort a stroke.
+  const message = useDeferredWhileDrawing(
+    getMessage(sceneError, settingsError),
   );
-  if (!words) return null;
+
+  // iOS and Android do not announce the alert role by themselves.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.banner}>
       <TriangleAlert size={20} color={colors.text} aria-hidden />
-      <Label as="caption" role="alert" color={colors.text} style={styles.words}>
-        {words}
+      <Label as="caption" role="alert" color={colors.text} style={styles.text}>
+        {message}
       </Label>
     </SafeAreaView>
   );

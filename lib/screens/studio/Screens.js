@@ -1,47 +1,50 @@
-import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 
 import Canvas from '../canvas';
 import Export from '../export';
 import Library from '../library';
 import {EditorContext, useSession} from '../session';
 import Settings from '../settings';
+import ErrorFallback from './ErrorFallback';
+import SaveBanner from './SaveBanner';
+import usePersistence from './use-persistence';
 
 export default function Screens() {
   const {library} = useSession();
-  const [{screen, editor}, goTo] = useState({screen: 'library'});
+  const [{screen, editor}, setRoute] = useState({screen: 'library'});
 
-  // At once, not by a timer: Android stops timers in the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', library.saveAll);
-    return () => subscription.remove();
-  }, [library]);
+  usePersistence(library);
 
   function showLibrary() {
     editor?.putAway();
     library.refresh();
-    goTo({screen: 'library'});
+    setRoute({screen: 'library'});
   }
 
-  if (screen === 'library') {
-    return (
-      <Library
-        onOpen={(opened) => goTo({screen: 'canvas', editor: opened})}
-        onSettings={() => goTo({screen: 'settings'})}
-      />
-    );
-  }
-  if (screen === 'settings') return <Settings onBack={showLibrary} />;
   return (
     <EditorContext value={editor}>
-      {screen === 'canvas' ? (
-        <Canvas
-          onBack={showLibrary}
-          onExport={() => goTo({screen: 'export', editor})}
-        />
-      ) : (
-        <Export onBack={() => goTo({screen: 'canvas', editor})} />
-      )}
+      <SaveBanner />
+      <ErrorBoundary FallbackComponent={ErrorFallback} onReset={showLibrary}>
+        {screen === 'library' && (
+          <Library
+            onOpen={(openedEditor) =>
+              setRoute({screen: 'canvas', editor: openedEditor})
+            }
+            onSettings={() => setRoute({screen: 'settings'})}
+          />
+        )}
+        {screen === 'settings' && <Settings onBack={showLibrary} />}
+        {screen === 'canvas' && (
+          <Canvas
+            onBack={showLibrary}
+            onExport={() => setRoute({screen: 'export', editor})}
+          />
+        )}
+        {screen === 'export' && (
+          <Export onBack={() => setRoute({screen: 'canvas', editor})} />
+        )}
+      </ErrorBoundary>
     </EditorContext>
   );
 }

@@ -8,7 +8,7 @@ import createThumbnails from '../library/thumbnails';
 
 const SHAPE_CACHE_BYTES = 48 * 2 ** 20;
 
-async function open(services) {
+async function createSession(services) {
   const settingsSave = createStore(() => ({saveError: null}));
   const [library, settings] = await Promise.all([
     services.openProjectStore().then(openLibrary),
@@ -29,9 +29,13 @@ async function open(services) {
 
 const sessions = new WeakMap();
 
-// One session however often the app is mounted: Android remounts it when it
-// rebuilds the activity, and unsaved edits must outlive that.
+// Memoised by `services`: Android remounts the app when it recreates the
+// activity, and unsaved edits must survive that. A failure is not memoised.
 export default function openSession(services) {
-  if (!sessions.has(services)) sessions.set(services, open(services));
+  if (!sessions.has(services)) {
+    const session = createSession(services);
+    sessions.set(services, session);
+    session.catch(() => sessions.delete(services));
+  }
   return sessions.get(services);
 }

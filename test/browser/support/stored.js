@@ -1,26 +1,72 @@
+import {expect} from '@playwright/test';
+
 import {levelsInOrder} from '../../../lib/scene/queries';
 import openSqlProjectStore from '../../../lib/storage/project-store';
 import {loadWhole} from '../../support/scenes';
 import openSqlite from '../../support/sqlite';
 
-// SQLite's pool keeps each of its files behind a header that starts with the file's name.
+// The VFS prefixes each file with a header that starts with the file's path.
 const POOL_HEADER_BYTES = 4096;
 
-export async function databaseBytes(page) {
-  const base64 = await page.evaluate(async (headerBytes) => {
+// Resolves a JSHandle to the database's FileSystemFileHandle.
+const findDatabaseFile = (page) =>
+  page.evaluateHandle(async () => {
     const root = await navigator.storage.getDirectory();
-    const pool = await (
-      await root.getDirectoryHandle('database')
-    ).getDirectoryHandle('.opaque');
-    for await (const handle of pool.values()) {
-      const file = await handle.getFile();
-      if ((await file.slice(0, 16).text()).startsWith('/threepeg.db\0')) {
-        return (await file.slice(headerBytes).bytes()).toBase64();
-      }
+    const vfsDirectory = await root.getDirectoryHandle('database');
+    const poolDirectory = await vfsDirectory.getDirectoryHandle('.opaque');
+    for await (const handle of poolDirectory.values()) {
+      const header = await (await handle.getFile()).slice(0, 16).text();
+      if (header.startsWith('/threepeg.db\0')) return handle;
     }
-    return '';
+    throw new Error('threepeg.db not found in OPFS');
+  });
+
+export async function databaseBytes(page) {
+  const fileHandle = await findDatabaseFile(page);
+  const base64 = await fileHandle.evaluate(async (handle, offset) => {
+    const file = await handle.getFile();
+    return (await file.slice(offset).bytes()).toBase64();
   }, POOL_HEADER_BYTES);
   return Buffer.from(base64, 'base64');
+}
+
+// Navigates to a same-origin URL that does not run the app, which closes the database.
+export const unloadApp = (page) => page.goto('/404');
+
+// The app must be unloaded. Retries until its worker has released the file.
+export async function writeDatabase(page, bytes) {
+  const fileHandle = await findDatabaseFile(page);
+  await expect(() =>
+    fileHandle.evaluate(
+      async (handle, {base64, position}) => {
+        const writable = await handle.createWritable({keepExistingData: true});
+        const data = Uint8Array.fromBase64(base64);
+        await writable.truncate(position);
+        await writable.write({type: 'write', position, data});
+        await writable.close();
+      },
+      {base64: bytes.toString('base64'), position: POOL_HEADER_BYTES},
+    ),
+  ).toPass();
+}
+
+// Runs `sql` on the browser's database file. The app must be unloaded.
+export async function modifyDatabase(page, sql) {
+  const driver = await openSqlite(await databaseBytes(page));
+  await driver.read(sql);
+  const pages = await driver.read('SELECT data FROM sqlite_dbpage');
+  await writeDatabase(page, Buffer.concat(pages.map(({data}) => data)));
+}
+
+// Resolves a message for each integrity error, orphaned row or incomplete project.
+export async function findDatabaseErrors(page) {
+  const driver = await openSqlite(await databaseBytes(page));
+  const rows = await driver.read(
+    `SELECT integrity_check AS message FROM pragma_integrity_check WHERE message != 'ok'
+    UNION ALL SELECT 'orphaned row in ' || [table] FROM pragma_foreign_key_check
+    UNION ALL SELECT 'incomplete project ' || name FROM projects WHERE NOT isWhole`,
+  );
+  return rows.map(({message}) => message);
 }
 
 // The first scene in the browser's own database file, with all its strokes.

@@ -1,0 +1,19 @@
+import {Button} from '../../controls';
+import Message from './Message';
+
+// Replaces a screen that threw while rendering. Editors live outside the React
+// tree, so their unsaved edits and undo history survive.
+export default function ErrorFallback({error, resetErrorBoundary}) {
+  return (
+    <Message
+      title="This screen stopped working"
+      text="Nothing that you drew is lost."
+      detail={error.message}>
+      <Button
+        label="Back to Library"
+        tone="primary"
+        onPress={resetErrorBoundary}
+      />
+    </Message>
+  );
+}
