@@ -66,7 +66,7 @@ const nodeGlobalsOff = Object.fromEntries(
   Object.keys(globals.node).map((name) => [name, 'off']),
 );
 
-const tooling = ['*.config.js', '.*.js', '{.ci,bench,dev,test}/**'];
+const tooling = ['*.config.js', '.*.js', '{.ci,bench,dev,scripts,test}/**'];
 
 module.exports = [
   {ignores: ['**/.next/', '**/out/', 'android/', 'ios/', 'vendor/']},
@@ -117,8 +117,13 @@ module.exports = [
     },
   },
   {
-    files: ['pages/**', 'lib/platform/browser/**'],
+    files: ['pages/**', 'public/**', 'lib/platform/browser/**'],
     languageOptions: {globals: globals.browser},
+  },
+  {
+    // Next replaces process.env.NODE_ENV at build time.
+    files: ['pages/**'],
+    languageOptions: {globals: {process: 'readonly'}},
   },
   {
     files: tooling,

@@ -6,7 +6,11 @@ module.exports = {
   devIndicators: false,
   // Left on, these write a file into the project and ask the network for advisories.
   agentRules: false,
-  experimental: {agentUpgrade: false},
+  experimental: {
+    agentUpgrade: false,
+    // The shared runtime starts from an inline script, which the content security policy blocks.
+    turbopackSharedRuntime: false,
+  },
   allowedDevOrigins: ['127.0.0.1'],
   // React Native libraries expect this global from their bundler.
   compiler: {define: {__DEV__: process.env.NODE_ENV !== 'production'}},

@@ -1,8 +1,20 @@
 import Launch from '../lib/platform/browser/Launch';
 
-const load = () =>
-  Promise.all([import('../App'), import('../lib/platform/browser')]);
+function registerServiceWorker() {
+  // On failure the app still runs online, and the next launch retries.
+  navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+}
+
+async function loadModules() {
+  const modules = await Promise.all([
+    import('../App'),
+    import('../lib/platform/browser'),
+  ]);
+  // After the imports, so that precaching does not compete with them.
+  if (process.env.NODE_ENV === 'production') registerServiceWorker();
+  return modules;
+}
 
 export default function Threepeg() {
-  return <Launch load={load} />;
+  return <Launch load={loadModules} />;
 }
