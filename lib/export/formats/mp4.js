@@ -9,8 +9,17 @@ const SIZE_MODEL = {
   bytesPerLinePixel: 3,
   maxBytesPerPixel: 0.5,
 };
+const HEADER_BYTES = 5000;
 // The bit rate that the native encoders are given: 0.15 bits per pixel.
 const TARGET_BYTES_PER_PIXEL = 0.15 / 8;
+
+function estimateFileBytes(plan) {
+  const {inHolds, inFrames} = plan.lineLength;
+  // About once a second, an intra frame encodes the held lines again.
+  const lineLength = inHolds + inFrames / plan.scene.project.fps;
+  const content = {imageCount: plan.frameCount, lineLength};
+  return HEADER_BYTES + estimateImageBytes(SIZE_MODEL, plan, content);
+}
 
 function estimateTempBytes(plan) {
   const imageCount = plan.segments.length;
@@ -29,10 +38,7 @@ export default {
 
   estimateSize(plan, {frameEncoder}) {
     const pixelCount = plan.width * plan.height * plan.frameCount;
-    const fileBytes = estimateImageBytes(SIZE_MODEL, plan, {
-      imageCount: plan.frameCount,
-      lineLength: plan.lineLength.inHolds,
-    });
+    const fileBytes = estimateFileBytes(plan);
     // A hardware encoder may use its whole bit rate even on simple content.
     const maxBytes = Math.max(fileBytes, pixelCount * TARGET_BYTES_PER_PIXEL);
     const tempBytes = frameEncoder.usesTempFiles ? estimateTempBytes(plan) : 0;

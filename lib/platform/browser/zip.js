@@ -1,4 +1,4 @@
-import {Zip, ZipPassThrough} from 'fflate';
+import {writeZip} from '../../storage/scene-file/zip';
 
 // fflate does not write Zip64, and would silently corrupt a larger archive.
 const MAX_ARCHIVE_BYTES = 2 ** 32 - 1;
@@ -6,32 +6,26 @@ const MAX_ENTRY_COUNT = 2 ** 16 - 1;
 const TOO_LARGE_MESSAGE =
   'A browser cannot make a zip of more than 4 GB or 65,535 files. Export fewer frames at a time.';
 
-async function streamEntries(entries, append) {
-  const chunks = [];
+function streamEntries(entries, append) {
   let byteCount = 0;
   let entryCount = 0;
-  const archive = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-    byteCount += chunk.length;
-  });
 
-  async function flushChunks() {
+  function appendWithinLimit(bytes) {
+    byteCount += bytes.length;
     if (byteCount > MAX_ARCHIVE_BYTES || entryCount > MAX_ENTRY_COUNT)
       throw new Error(TOO_LARGE_MESSAGE);
-    for (const chunk of chunks.splice(0)) await append(chunk);
+    return append(bytes);
   }
 
-  for await (const {name, bytes} of entries) {
-    // Stored, not deflated: PNG data is already compressed.
-    const entry = new ZipPassThrough(name);
-    archive.add(entry);
-    entry.push(bytes, true);
-    entryCount++;
-    await flushChunks();
+  async function addEntries(addEntry) {
+    for await (const {name, bytes} of entries) {
+      entryCount++;
+      await addEntry(name, bytes);
+    }
   }
-  archive.end();
-  await flushChunks();
+
+  // PNG data is already compressed.
+  return writeZip(appendWithinLimit, addEntries, {deflate: false});
 }
 
 export default function createZip(files) {

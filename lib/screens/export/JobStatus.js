@@ -43,10 +43,10 @@ function Failure({job, onRetry}) {
   );
 }
 
-export default function JobStatus({job, onCancel, onRetry}) {
+export default function JobStatus({job, anchorRef, onCancel, onRetry}) {
   switch (job.status) {
     case 'done':
-      return <OutputActions key={job.id} job={job} />;
+      return <OutputActions job={job} anchorRef={anchorRef} />;
     case 'failed':
       return <Failure job={job} onRetry={onRetry} />;
     case 'cancelled':

@@ -24,6 +24,7 @@ function ScaleFields({form, size}) {
       <View style={styles.columns}>
         <Field
           label="Scale"
+          unit="%"
           inputMode="decimal"
           style={styles.column}
           {...form.getFieldProps('percent')}
@@ -42,7 +43,7 @@ function ScaleFields({form, size}) {
         aria-valuetext={`${percent}%`}
         value={percent}
         range={SCALE_PERCENT}
-        onChange={(value) => form.setInput('percent', `${value}%`)}
+        onChange={(value) => form.setInput('percent', String(value))}
       />
       {size?.isReduced && (
         <Label as="caption">

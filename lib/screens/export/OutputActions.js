@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 
 import {Button, Label} from '../../controls';
@@ -21,10 +21,9 @@ function ActionButton(props) {
   return <Button tone="lit" style={styles.button} {...props} />;
 }
 
-// Sends a finished job's file to the user on mount, and offers the other destinations.
-export default function OutputActions({job}) {
+// The destinations for a finished job's file. An iPad's share sheet points at `anchorRef`.
+export default function OutputActions({job, anchorRef}) {
   const {files, sharing, photoLibrary} = useServices();
-  const anchorRef = useRef(null);
   const [error, setError] = useState(null);
   // 'unsaved', 'saving' or 'saved'
   const [photoStatus, setPhotoStatus] = useState('unsaved');
@@ -44,9 +43,10 @@ export default function OutputActions({job}) {
         return false;
       }
     },
-    [files, job],
+    [files, job, anchorRef],
   );
 
+  // On mount. The signal keeps StrictMode's repeated effect from sending twice.
   useAsync(
     useCallback(
       (signal) => deliverFile(sharing.send, signal),
@@ -63,7 +63,7 @@ export default function OutputActions({job}) {
   const saveToFiles = () => deliverFile(sharing.saveFile);
 
   return (
-    <View ref={anchorRef} collapsable={false} style={styles.container}>
+    <View style={styles.container}>
       <View style={styles.heading}>
         <CircleCheck size={20} color={colors.accent} aria-hidden />
         <Label role="status" style={styles.fileName}>

@@ -53,6 +53,7 @@ export default function Export({onBack}) {
   const {job, startJob, cancelJob} = useExportJob();
   const [isWarningOpen, setWarningOpen] = useState(false);
   const scrollRef = useRef(null);
+  const startButtonRef = useRef(null);
   const {width, height} = useWindowDimensions();
   const hasTwoColumns = width > height && width >= MIN_TWO_COLUMN_WIDTH;
 
@@ -99,6 +100,7 @@ export default function Export({onBack}) {
           <OptionFields form={form} size={size} />
           <View style={styles.submit}>
             <Button
+              ref={startButtonRef}
               label="Start export"
               tone="primary"
               disabled={isRunning(job)}
@@ -112,6 +114,7 @@ export default function Export({onBack}) {
               <View onLayout={() => scrollRef.current?.scrollToEnd()}>
                 <JobStatus
                   job={job}
+                  anchorRef={startButtonRef}
                   onCancel={cancelJob}
                   onRetry={submitForm}
                 />

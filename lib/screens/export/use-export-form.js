@@ -24,7 +24,7 @@ export default function useExportForm({frameCount}) {
   const [inputs, setInputs] = useState({
     format: 'png_zip',
     transparent: false,
-    percent: '100%',
+    percent: '100',
     fromFrame: '1',
     toFrame: String(frameCount),
   });

@@ -100,19 +100,19 @@ export async function openZip(source) {
   };
 }
 
-// `fill` is given a function that adds an entry.
-export async function writeZip(append, fill) {
-  const waiting = [];
-  let waitingBytes = 0;
+// Calls `fill(addEntry)`. Entries are stored uncompressed if `deflate` is false.
+export async function writeZip(append, fill, {deflate = true} = {}) {
+  const pendingChunks = [];
+  let pendingByteCount = 0;
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
-    waiting.push(chunk);
-    waitingBytes += chunk.length;
+    pendingChunks.push(chunk);
+    pendingByteCount += chunk.length;
   });
 
-  function flush() {
-    waitingBytes = 0;
-    return append(join(waiting.splice(0)));
+  function flushChunks() {
+    pendingByteCount = 0;
+    return append(join(pendingChunks.splice(0)));
   }
 
   await fill(async (filename, bytes) => {
@@ -121,12 +121,12 @@ export async function writeZip(append, fill) {
       filename,
       size: bytes.length,
       crc: crc32(bytes),
-      compression: DEFLATED,
+      compression: deflate ? DEFLATED : STORED,
     };
     zip.add(entry);
-    entry.ondata(null, deflateSync(bytes, {level: 1}), true);
-    if (waitingBytes >= TRIP_BYTES) await flush();
+    entry.ondata(null, deflate ? deflateSync(bytes, {level: 1}) : bytes, true);
+    if (pendingByteCount >= TRIP_BYTES) await flushChunks();
   });
   zip.end();
-  await flush();
+  await flushChunks();
 }
