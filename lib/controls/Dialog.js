@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Appear from './Appear';
 import Button from './Button';
 import Label from './Label';
-import Overlay from './Overlay';
+import {ScreenOverlay} from './Overlay';
 import {colors, floating, INSET, row} from './theme';
 
 const styles = {
@@ -36,8 +36,8 @@ function DiscardPrompt({onKeep, onDiscard}) {
 }
 
 // `actions` holds the props of the buttons after the close button. While `isBusy`,
-// the dialog cannot be closed; while `isDirty`, closing needs confirmation. The
-// prompt is inline because iOS cannot present a Modal while another is closing.
+// the dialog cannot be closed; while `isDirty`, closing needs confirmation.
+// Render it last in a screen's root view: on iOS it covers only its parent.
 export default function Dialog({
   title,
   message,
@@ -60,7 +60,7 @@ export default function Dialog({
   }
 
   return (
-    <Overlay label={title} onClose={requestClose} style={styles.scrim}>
+    <ScreenOverlay label={title} onClose={requestClose} style={styles.scrim}>
       <View style={[styles.centre, {marginTop: top, marginBottom: bottom}]}>
         <Appear style={styles.card} onAccessibilityEscape={requestClose}>
           <ScrollView
@@ -111,6 +111,6 @@ export default function Dialog({
           </View>
         </Appear>
       </View>
-    </Overlay>
+    </ScreenOverlay>
   );
 }

@@ -1,12 +1,29 @@
-import {KeyboardAvoidingView, Modal} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  View,
+} from 'react-native';
+
+import {cover} from './theme';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
-const styles = {room: {flex: 1}};
+const styles = {content: {flex: 1}};
 
-// A layer over the whole app that holds the focus, closes on Escape or Back,
-// and keeps its content above the keyboard.
-export default function Overlay({label, onClose, style, children}) {
+function OverlayContent({style, children}) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.content, style]}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+// Covers the window from any depth of the tree, traps the focus, and closes on
+// Escape or Back.
+export function WindowOverlay({label, onClose, style, children}) {
   return (
     <Modal
       transparent
@@ -15,9 +32,32 @@ export default function Overlay({label, onClose, style, children}) {
       aria-label={label}
       supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.room, style]}>
-        {children}
-      </KeyboardAvoidingView>
+      <OverlayContent style={style}>{children}</OverlayContent>
     </Modal>
   );
 }
+
+// Covers its parent view, and takes VoiceOver's focus from its siblings.
+function InlineOverlay({style, children}) {
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    AccessibilityInfo.sendAccessibilityEvent(viewRef.current, 'focus');
+  }, []);
+
+  return (
+    <View ref={viewRef} accessibilityViewIsModal style={cover}>
+      <OverlayContent style={style}>{children}</OverlayContent>
+    </View>
+  );
+}
+
+// For content that opens or closes without a tap, follows a menu, or stays open
+// under a system picker. Render it last in a screen's root view.
+//
+// An iOS Modal is a view controller. UIKit ignores a presentation or dismissal
+// that overlaps another, which leaves an invisible layer that blocks all touches.
+export const ScreenOverlay = Platform.select({
+  ios: InlineOverlay,
+  default: WindowOverlay,
+});

@@ -2,7 +2,7 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Appear from './Appear';
-import Overlay from './Overlay';
+import {WindowOverlay} from './Overlay';
 import PassThrough from './PassThrough';
 import {cover, floating, INSET} from './theme';
 
@@ -48,7 +48,7 @@ export default function Popover({
   };
 
   return (
-    <Overlay label={label} onClose={onClose}>
+    <WindowOverlay label={label} onClose={onClose}>
       <View
         style={cover}
         onStartShouldSetResponder={() => true}
@@ -64,6 +64,6 @@ export default function Popover({
           </ScrollView>
         </Appear>
       </PassThrough>
-    </Overlay>
+    </WindowOverlay>
   );
 }

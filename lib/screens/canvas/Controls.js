@@ -30,6 +30,7 @@ export default function Controls({
   onSheet,
   onBack,
   onExport,
+  onSceneSettings,
 }) {
   const {isPhone, isUpright, across} = useLayout();
   const hasToolRow = isPhone && isUpright;
@@ -39,9 +40,9 @@ export default function Controls({
         <PassThrough style={[styles.group, across]}>
           <Tray style={across}>
             <Button label="Library" icon={LayoutGrid} onPress={onBack} />
-            {!isPhone && <SceneName />}
+            {!isPhone && <SceneName onPress={onSceneSettings} />}
           </Tray>
-          {isPhone && <Transport isCompact />}
+          {isPhone && <Transport isCompact onSceneSettings={onSceneSettings} />}
           {isPhone && !isUpright && (
             <Tray>
               <HistoryButtons />

@@ -1,13 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import {Button, Label, Rule, Tray} from '../../controls';
 import {colors, row} from '../../controls/theme';
 import {drawingIn, labelOf} from '../../scene/queries';
 import {useEditor, useEditorState} from '../session';
-import SceneSettings from './SceneSettings';
 
 const styles = {
   counter: {...row, gap: 8, paddingLeft: 10, paddingRight: 14},
@@ -21,9 +19,8 @@ const styles = {
   drawing: {width: 46},
 };
 
-export default function Transport({isCompact}) {
+export default function Transport({isCompact, onSceneSettings}) {
   const {play, stop} = useEditor();
-  const [isSettingsOpen, setSettingsOpen] = useState(false);
   const [isPlaying, count, label, fps] = useEditorState((state) => {
     const {scene, cell, passingFrame} = state;
     const frame = passingFrame ?? cell.frame;
@@ -46,7 +43,7 @@ export default function Transport({isCompact}) {
       {isCompact ? (
         <Button
           label="Scene settings"
-          onPress={() => setSettingsOpen(true)}
+          onPress={onSceneSettings}
           style={styles.stacked}>
           <Label as="number">{count}</Label>
           <View style={row}>
@@ -71,9 +68,6 @@ export default function Transport({isCompact}) {
             <Label as="smallNumber">{fps}</Label>
           </View>
         </>
-      )}
-      {isSettingsOpen && (
-        <SceneSettings onClose={() => setSettingsOpen(false)} />
       )}
     </Tray>
   );

@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
@@ -9,6 +10,7 @@ import Paper from '../paper';
 import {useEditor, useSetting} from '../session';
 import XSheet from '../x-sheet';
 import Controls from './Controls';
+import SceneSettings from './SceneSettings';
 import useLayout from './use-layout';
 import useShortcuts from './use-shortcuts';
 
@@ -41,6 +43,7 @@ export default function Canvas({onBack, onExport}) {
   const {isPhone, isUpright, across} = useLayout();
   const penSide = useSetting('leftHanded').value ? 'left' : 'right';
   const [isSheetOpen, setSheetOpen] = useState(!isPhone);
+  const [isSettingsOpen, setSettingsOpen] = useState(false);
   const hasRoom = useStore(editor.disc.store, ({fit}) => fit !== null);
   const deskRef = useRef(null);
   const sheetEdge = isUpright ? 'bottom' : penSide;
@@ -67,17 +70,24 @@ export default function Canvas({onBack, onExport}) {
           onSheet={setSheetOpen}
           onBack={onBack}
           onExport={onExport}
+          onSceneSettings={() => setSettingsOpen(true)}
         />
       </View>
       {isSheetOpen && (
-        <View
+        // On Android an active gesture cancels every touch under its root view.
+        // A separate root keeps a palm on the sheet from ending the stroke.
+        <GestureHandlerRootView
+          unstable_forceActive
           style={[
             styles.sheet,
             sheetSize,
             clearOfInsets(insets, OPPOSITE_EDGE[sheetEdge]),
           ]}>
           <XSheet />
-        </View>
+        </GestureHandlerRootView>
+      )}
+      {isSettingsOpen && (
+        <SceneSettings onClose={() => setSettingsOpen(false)} />
       )}
     </View>
   );

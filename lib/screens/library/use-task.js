@@ -36,7 +36,6 @@ export default function useTask() {
     }
   }
 
-  // One Dialog for both states: iOS cannot present a Modal while another is closing.
   const taskDialog = status && (
     <Dialog
       title={status.title}
