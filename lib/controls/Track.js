@@ -1,8 +1,15 @@
 import PlatformSlider from '@react-native-community/slider';
+import {Platform} from 'react-native';
 
 import {colors, TARGET} from './theme';
 
 const styles = {track: {height: TARGET, flexGrow: 0}};
+
+// The native slider is not a View, so it does not translate ARIA props.
+const LABEL_PROP = Platform.select({
+  web: 'aria-label',
+  default: 'accessibilityLabel',
+});
 
 const STEPS_BY_KEY = {
   ArrowLeft: -1,
@@ -34,7 +41,7 @@ export default function Track({
 
   return (
     <PlatformSlider
-      aria-label={label}
+      {...{[LABEL_PROP]: label}}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}
