@@ -78,6 +78,8 @@ export default function createPaperInput(editor, settings) {
       const {phase, pointerId, samples} = contact;
       const isLifting = phase === 'up' || phase === 'cancel';
       if (isLifting) fingersDown.delete(pointerId);
+      // Android's gesture reports a rejected palm as an ordinary lift, which could pass for a tap.
+      if (phase === 'cancel') recogniser.cancel();
       if (phase === 'down') land(contact);
       if (phase === 'hover') hand.hover(samples);
       if (pointerId !== holder?.pointerId) return;

@@ -59,6 +59,20 @@ describe('a tap', () => {
     expect(driver.getStrokes()).toHaveLength(5);
   });
 
+  test('does nothing if only the pen view reports a rejected palm', () => {
+    const finger = driver.pressPointer('finger', [300, 300]);
+    const {id} = driver.pressPointer('finger', [360, 300]);
+    driver.input.touches.up([{id}], 0);
+    driver.input.onPen({
+      phase: 'cancel',
+      pointerId: id,
+      device: 'finger',
+      samples: [],
+    });
+    finger.release();
+    expect(driver.getStrokes()).toHaveLength(5);
+  });
+
   test.each([
     [4, 0],
     [2, 1000],

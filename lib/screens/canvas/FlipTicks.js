@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {GestureDetector, useManualGesture} from 'react-native-gesture-handler';
+import {GestureDetector} from 'react-native-gesture-handler';
 
 import {colors, RADIUS, row, TARGET} from '../../controls/theme';
 import {nearestStop, startFlip, stepDrawing} from '../../editor/flip';
@@ -8,6 +8,7 @@ import {clamp} from '../../ink/measure';
 import {exposureAt} from '../../scene/column';
 import {flipStops} from '../../scene/queries';
 import {useEditor, useEditorState} from '../session';
+import useTouchGesture from '../use-touch-gesture';
 
 const NARROWEST_TICK = 16;
 const TAP_SLOP = 6;
@@ -59,9 +60,8 @@ export default function FlipTicks({flipThrough}) {
 
   useEffect(() => release, []);
 
-  // It never activates: on Android that would cancel a line that the other hand is drawing.
-  const finger = useManualGesture({
-    onTouchesDown({changedTouches: [{x}]}) {
+  const gesture = useTouchGesture({
+    onDown([{x}]) {
       release();
       const tick = ticks[Math.floor((x / width) * count)];
       press.current = {
@@ -71,26 +71,26 @@ export default function FlipTicks({flipThrough}) {
         flip: startFlip(editor, flipThrough),
       };
     },
-    onTouchesMove({changedTouches: [{x}]}) {
+    onMove([{x}]) {
       if (!press.current) return;
       const distance = x - press.current.x;
       if (Math.abs(distance) > TAP_SLOP) press.current.tick = null;
       press.current.flip.dragTo(distance, Math.sign(x - clamp(x, 0, width)));
     },
-    onTouchesUp() {
+    onUp() {
       const {tick, time} = press.current ?? {};
       release();
       if (tick && performance.now() - time < LONGEST_TAP_MS)
         editor.goTo({frame: tick.frame});
     },
-    onTouchesCancel: release,
+    onCancel: release,
   });
 
   return (
     <View
       style={styles.slot}
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
-      <GestureDetector gesture={finger}>
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           role="slider"

@@ -7,12 +7,13 @@ import {
   useState,
 } from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import {GestureDetector, useManualGesture} from 'react-native-gesture-handler';
+import {GestureDetector} from 'react-native-gesture-handler';
 
 import {cover} from '../../controls/theme';
 import createPaperInput from '../../editor/paper-input';
 import {useServices} from '../../services/context';
 import {useEditor, useSession} from '../session';
+import useTouchGesture from '../use-touch-gesture';
 import Guides from './Guides';
 import startPresenter from './presenter';
 
@@ -45,14 +46,11 @@ function Paper() {
 
   useEffect(() => input.close, [input]);
 
-  // It never activates: an active gesture would cancel the pen view's touches.
-  const fingers = useManualGesture({
-    onTouchesDown: ({changedTouches}) =>
-      input.touches.down(changedTouches, performance.now()),
-    onTouchesMove: ({changedTouches}) => input.touches.move(changedTouches),
-    onTouchesUp: ({changedTouches}) =>
-      input.touches.up(changedTouches, performance.now()),
-    onTouchesCancel: input.touches.cancel,
+  const gesture = useTouchGesture({
+    onDown: (touches) => input.touches.down(touches, performance.now()),
+    onMove: input.touches.move,
+    onUp: (touches) => input.touches.up(touches, performance.now()),
+    onCancel: input.touches.cancel,
   });
 
   return (
@@ -63,7 +61,7 @@ function Paper() {
         <Picture width={size.width} height={size.height} />
       )}
       <Guides />
-      <GestureDetector gesture={fingers}>
+      <GestureDetector gesture={gesture}>
         <View collapsable={false} style={cover}>
           <PenView label="Paper" onPen={input.onPen} onWheel={input.onWheel} />
         </View>
