@@ -311,6 +311,21 @@ test.describe('gutter', () => {
     await sheet.expectSelectedCell(9);
   });
 
+  test('a stroke cancels the range marked by a resting palm', async ({
+    page,
+    app,
+    sheet,
+  }) => {
+    await app.createScene();
+    await app.fingers.down([await sheet.getGutterPoint(20)]);
+    await page.getByTestId('marked-range').waitFor();
+    await app.pen.draw(LINE);
+    await app.fingers.up();
+    await app.expectStored([1]);
+    await expect(page.getByTestId('marked-range')).toBeHidden();
+    await sheet.expectSelectedCell(1);
+  });
+
   test('loops a marked range', async ({page, app, sheet, openScene}) => {
     await openScene(sceneWith('1 2 3 4 5'));
     await sheet.markRange(4, 2);
@@ -342,6 +357,21 @@ test.describe('level menu', () => {
     await app.press('Library');
     await app.openScene();
     await app.expectInk(INK_POINT, 0.5);
+  });
+
+  test('makes one undo step of an opacity drag', async ({page, app, sheet}) => {
+    await app.createScene();
+    await app.pen.draw(LINE);
+    await app.press('Level A options');
+    const {x, y, width} = await app.control('Opacity', 'slider').boundingBox();
+    await sheet.drag(
+      {x: x + width - 8, y: y + 22},
+      {x: x + width / 2, y: y + 22},
+    );
+    await app.expectInk(INK_POINT, 0.5);
+    await page.keyboard.press('Escape');
+    await app.press('Undo');
+    await app.expectInk(INK_POINT, 1);
   });
 
   test('undo restores a deleted level with its strokes', async ({
@@ -453,7 +483,9 @@ test.describe('accessibility', () => {
       () => sheet.pressLevelMenuItem('Delete level'),
     ]) {
       await openView();
-      const {violations} = await new AxeBuilder({page}).analyze();
+      const {violations} = await new AxeBuilder({page})
+        .setLegacyMode()
+        .analyze();
       expect(violations).toEqual([]);
       await page.keyboard.press('Escape');
     }

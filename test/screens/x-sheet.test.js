@@ -115,7 +115,7 @@ describe('cell menu', () => {
 
   test('does not open during a stroke', async () => {
     const {editor} = await renderSheet(sceneWith('1'));
-    editor.showDraft({isDrawing: true});
+    act(() => editor.showDraft({isDrawing: true}));
     fireEvent(getCell(2), 'longPress');
     expect(screen.queryByText('New drawing')).toBeNull();
   });
@@ -144,6 +144,16 @@ describe('frames menu', () => {
     await typeRange(from, to);
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Delete frames')).toBeDisabled();
+  });
+
+  test('reports that inserting frames skips locked levels', async () => {
+    const {editor} = await renderSheet(sceneWith('1', '1'));
+    pressLevelMenuItem('Lock');
+    pressControl('Frame options');
+    pressControl('Insert 1 frame', 'menuitem');
+    expect(editor.store.getState().notice.text).toBe(
+      'Locked levels keep their timing.',
+    );
   });
 
   test('stops a loop', async () => {

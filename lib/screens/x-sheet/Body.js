@@ -3,6 +3,7 @@ import {ScrollView, View} from 'react-native';
 
 import Columns from './Columns';
 import Gutter from './Gutter';
+import HoldLength from './HoldLength';
 import {getRowTop, ROW_HEIGHT} from './layout';
 import RowBackgrounds from './RowBackgrounds';
 import {
@@ -50,6 +51,7 @@ export default function Body({levels}) {
         <RowBackgrounds mountedRange={mountedRange} />
         <Gutter mountedRange={mountedRange} frameCount={frameCount} />
         <Columns levels={levels} mountedRange={mountedRange} />
+        <HoldLength mountedRange={mountedRange} />
       </View>
     </ScrollView>
   );

@@ -8,8 +8,10 @@ import {listFrames} from './layout';
 import Row from './Row';
 import {useDisplayedState, useSheet} from './sheet-context';
 
+const MENU_KEYS = ['Enter', ' '];
+
 // The mounted cells, as one tab stop. The Canvas's arrow key shortcuts move the
-// selection; Enter or the context menu key opens the selected cell's menu.
+// selection; MENU_KEYS and the context menu key open the selected cell's menu.
 export default function Grid({levels, mountedRange, style}) {
   const {openCellMenu} = useSheet();
   const [levelId, selectedFrame, frameCount, levelsById, drawings, columns] =
@@ -48,7 +50,7 @@ export default function Grid({levels, mountedRange, style}) {
       aria-rowcount={frameCount}
       aria-activedescendant={isCellMounted ? getCellElementId(cell) : undefined}
       tabIndex={0}
-      onKeyDown={(event) => event.key === 'Enter' && openMenu(event)}
+      onKeyDown={(event) => MENU_KEYS.includes(event.key) && openMenu(event)}
       onContextMenu={openMenu}
       style={style}>
       {frames.map((frame) => (

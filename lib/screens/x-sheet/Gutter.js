@@ -19,7 +19,12 @@ import {
 import {useSheet} from './sheet-context';
 import useRowDrag from './use-row-drag';
 
-const RANGE_ACTIVATION = {activateAfterLongPress: 350};
+const LONG_PRESS_MS = 350;
+const RANGE_ACTIVATION = {activateAfterLongPress: LONG_PRESS_MS};
+
+// Pressable suppresses onPress after a long press only if it has a handler. A
+// resting palm would otherwise change the frame when it lifts.
+const ignoreLongPress = () => {};
 
 const styles = StyleSheet.create({
   gutter: {width: GUTTER_WIDTH, alignSelf: 'flex-start'},
@@ -99,7 +104,10 @@ export default function Gutter({mountedRange, frameCount}) {
         accessible={false}
         tabIndex={null}
         title="Drag to scrub. Hold, then drag, to mark frames."
+        delayPressIn={0}
+        delayLongPress={LONG_PRESS_MS}
         onPress={onPress}
+        onLongPress={ignoreLongPress}
         onContextMenu={onContextMenu}
         style={styles.gutter}>
         <View style={styles.rows}>

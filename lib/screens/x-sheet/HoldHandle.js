@@ -1,13 +1,11 @@
 import {Platform, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
-import {Label} from '../../controls';
 import {colors, cover, RADIUS} from '../../controls/theme';
-import {getRangeLength} from '../../scene/frame-edits';
 import {resizeHold} from '../../scene/retiming';
 import {useEditor} from '../session';
 import CellPressable from './CellPressable';
-import {COLUMN_WIDTH, getRowTop, MAX_FONT_SCALE, ROW_HEIGHT} from './layout';
+import {COLUMN_WIDTH, getRowTop, ROW_HEIGHT} from './layout';
 import {useSheet, useSheetState} from './sheet-context';
 import useRowDrag from './use-row-drag';
 
@@ -24,9 +22,8 @@ const styles = {
     pointerEvents: 'none',
   },
   grip: {
-    minWidth: 32,
-    minHeight: 7,
-    paddingHorizontal: 6,
+    width: 32,
+    height: 7,
     borderRadius: RADIUS,
     backgroundColor: colors.accent,
     boxShadow: `0 0 0 1px ${colors.paper}`,
@@ -66,16 +63,7 @@ export default function HoldHandle({levelId, range, left, firstMountedFrame}) {
           style={styles.half}
         />
         <View style={styles.overlay}>
-          <View style={[styles.grip, isRetiming && styles.activeGrip]}>
-            {isRetiming && (
-              <Label
-                as="smallNumber"
-                color={colors.onDark}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                {getRangeLength(range)} fr
-              </Label>
-            )}
-          </View>
+          <View style={[styles.grip, isRetiming && styles.activeGrip]} />
         </View>
       </View>
     </GestureDetector>

@@ -7,7 +7,7 @@ import {clamp} from '../../ink/measure';
 import {useEditorState} from '../session';
 import {COLUMN_WIDTH} from './layout';
 import LevelHeader from './LevelHeader';
-import {useScrollAxis, useSheet} from './sheet-context';
+import {useGesturesEnabled, useScrollAxis, useSheet} from './sheet-context';
 
 const MIN_INDICATOR_WIDTH = 16;
 const PAN_THRESHOLD = [-8, 8];
@@ -51,6 +51,7 @@ export default function LevelHeaders({levels}) {
   const startContentX = useRef(0);
 
   const gesture = usePanGesture({
+    enabled: useGesturesEnabled(),
     activeOffsetX: PAN_THRESHOLD,
     onBegin({x}) {
       startContentX.current = columns.getOffset() + x;

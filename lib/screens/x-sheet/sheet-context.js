@@ -2,7 +2,7 @@ import {createContext, use} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
-import {useEditorState} from '../session';
+import {useEditor, useEditorState} from '../session';
 
 export const SheetContext = createContext(null);
 
@@ -17,6 +17,11 @@ export function useDisplayedState(select) {
   const preview = useStore(useSheet().store, (state) => state.preview);
   return preview ? select(preview) : committed;
 }
+
+// The sheet's gestures are disabled during a stroke: on Android, a palm that
+// activated one would cancel the pen's touch.
+export const useGesturesEnabled = () =>
+  useStore(useEditor().draft, ({isDrawing}) => !isDrawing);
 
 export const useScrollAxis = ({store}) =>
   useStore(

@@ -3,7 +3,7 @@ import {usePanGesture} from 'react-native-gesture-handler';
 
 import {clamp} from '../../ink/measure';
 import {getFrameAtY, ROW_HEIGHT} from './layout';
-import {useSheet} from './sheet-context';
+import {useGesturesEnabled, useSheet} from './sheet-context';
 
 // Below the touch slop of the native ScrollViews (8 dp on Android, 10 pt on
 // iOS), so the drag activates first and cancels the scroll.
@@ -32,6 +32,7 @@ export default function useRowDrag({
   onCancel,
 }) {
   const {rows, canAcceptInput, startDrag, endDrag} = useSheet();
+  const enabled = useGesturesEnabled();
   // startY and pointerY are relative to the viewport.
   const drag = useRef({isActive: false}).current;
 
@@ -68,6 +69,7 @@ export default function useRowDrag({
 
   return usePanGesture({
     ...activation,
+    enabled,
     maxPointers: 1,
 
     onBegin({y, absoluteY}) {

@@ -3,9 +3,11 @@ import BetweenHorizontalStart from 'lucide-react-native/icons/between-horizontal
 import Repeat from 'lucide-react-native/icons/repeat';
 import RepeatOff from 'lucide-react-native/icons/repeat-off';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
 
-import {Label, MenuItems, Popover} from '../../../controls';
+import {Button, Label, MenuItems, Popover} from '../../../controls';
+import {TARGET} from '../../../controls/theme';
 import {
   deleteFrames,
   getRangeLength,
@@ -15,11 +17,15 @@ import {useEditor, useEditorState} from '../../session';
 import {countOf} from '../../words';
 import {useSheet, useSheetState} from '../sheet-context';
 import menuStyles from './menu-styles';
-import PopoverHeading from './PopoverHeading';
 import RangeFields from './RangeFields';
 import RangeTiming from './RangeTiming';
 
-const styles = {header: {...menuStyles.section, paddingTop: 8}};
+const styles = {
+  header: {...menuStyles.section, paddingTop: 8},
+  title: {marginRight: TARGET - menuStyles.section.paddingHorizontal},
+  // First in focus order, so that opening the menu focuses no text field.
+  close: {position: 'absolute', top: 0, right: 0},
+};
 
 // Commands for the marked range, which is null while a typed frame is invalid.
 export default function FramesMenu({anchor, onClose}) {
@@ -38,6 +44,14 @@ export default function FramesMenu({anchor, onClose}) {
   function commitEdit(kind, makePatch) {
     onClose();
     editor.edit(kind, makePatch, {levelId, frame: range.from});
+  }
+
+  function editUnlockedLevels(kind, makePatch) {
+    const {levels} = editor.store.getState().scene;
+    if (Object.values(levels).some(({locked}) => locked)) {
+      editor.say('Locked levels keep their timing.');
+    }
+    commitEdit(kind, (scene) => makePatch(scene, range));
   }
 
   const items = [
@@ -65,16 +79,14 @@ export default function FramesMenu({anchor, onClose}) {
       label: `Insert ${lengthText}`,
       icon: BetweenHorizontalStart,
       disabled: !range,
-      onPress: () =>
-        commitEdit('insert frames', (scene) => insertFrames(scene, range)),
+      onPress: () => editUnlockedLevels('insert frames', insertFrames),
     },
     {
       label: `Delete ${lengthText}`,
       icon: Trash,
       isDangerous: true,
       disabled: !range,
-      onPress: () =>
-        commitEdit('delete frames', (scene) => deleteFrames(scene, range)),
+      onPress: () => editUnlockedLevels('delete frames', deleteFrames),
     },
   ];
 
@@ -86,8 +98,13 @@ export default function FramesMenu({anchor, onClose}) {
       onClose={onClose}
       style={menuStyles.popover}>
       <View style={styles.header}>
-        <PopoverHeading autoFocus={false}>Frames</PopoverHeading>
-        <Label as="caption">Hold and drag the frame numbers, or type:</Label>
+        <Button label="Close" icon={X} onPress={onClose} style={styles.close} />
+        <Label as="strong" role="heading" aria-level={2} style={styles.title}>
+          Frames
+        </Label>
+        <Label as="caption" style={styles.title}>
+          Hold and drag frame numbers, or type:
+        </Label>
         <RangeFields
           initialRange={range}
           frameCount={frameCount}
