@@ -1,6 +1,8 @@
 import {createSceneFile} from '../support/scene-files';
 import {between, expect, test} from './support';
+import {deleteScene} from './support/library';
 import {chooseSceneFile, downloadSceneFile} from './support/scene-files';
+import {getCenter} from './support/x-sheet';
 
 const DISCARD_QUESTION = 'Discard what you typed?';
 
@@ -24,20 +26,14 @@ async function pressMenuItem(app, sceneName, label) {
   await app.press(label, 'menuitem');
 }
 
-async function deleteScene(page, app, name) {
-  await pressMenuItem(app, name, 'Delete');
-  await app.press('Delete');
+async function deleteSceneAndWait(page, app, name) {
+  await deleteScene(app, name);
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function getCentre(locator) {
-  const {x, y, width, height} = await locator.boundingBox();
-  return {x: x + width / 2, y: y + height / 2};
 }
 
 // Draws a horizontal stroke through the centre of the paper.
 async function drawStroke(app) {
-  const {x, y} = await getCentre(app.paper);
+  const {x, y} = await getCenter(app.paper);
   await app.pen.draw(between({x: x - 200, y}, {x: x + 100, y}));
 }
 
@@ -51,7 +47,7 @@ test('Acceptance check 1: Empty start', async ({app, page}) => {
   await expect(page.getByText('24 fps')).toBeVisible();
   await expect(page.getByLabel(/^Level .+ options$/)).toHaveCount(1);
   await expect(page.getByLabel('Level A, frame 1: blank')).toBeVisible();
-  await app.expectInk(await getCentre(app.paper), 0);
+  await app.expectInk(await getCenter(app.paper), 0);
   await app.expectStored([]);
 });
 
@@ -158,7 +154,7 @@ test.describe('with one scene', () => {
 
     await pressMenuItem(app, 'Ball', 'Duplicate');
     await app.control('Open Ball copy').waitFor();
-    await deleteScene(page, app, 'Ball');
+    await deleteSceneAndWait(page, app, 'Ball');
 
     const [copy] = await app.expectStored([1]);
     expect(copy.id).not.toBe(original.id);
@@ -176,7 +172,7 @@ test.describe('with one scene', () => {
   });
 
   test('confirming the delete removes the scene', async ({app, page}) => {
-    await deleteScene(page, app, 'Ball');
+    await deleteSceneAndWait(page, app, 'Ball');
     await page.reload();
     await expect(page.getByText('No scenes yet')).toBeVisible();
   });
@@ -229,7 +225,7 @@ test('a saved scene file restores a deleted scene', async ({app, page}) => {
   const [original] = await app.expectStored([1]);
   await app.press('Library');
   const download = await downloadSceneFile(page, app, 'Walk');
-  await deleteScene(page, app, 'Walk');
+  await deleteSceneAndWait(page, app, 'Walk');
 
   await chooseSceneFile(page, app, await download.path());
 

@@ -1,18 +1,12 @@
 import {strFromU8, strToU8} from 'fflate';
 import * as v from 'valibot';
 
-import {
-  FADE,
-  PRESSURE,
-  pressureCurves,
-  SAMPLE_SIZE,
-  TIME,
-} from '../../ink/samples';
-import {makeStroke} from '../../scene/records';
+import {pressureCurves, SAMPLE_SIZE} from '../../ink/samples';
+import {withBounds} from '../../scene/records';
+import {areSamplesInRange, MAX_MAGNITUDE} from '../../scene/stroke-validation';
 import {fromJsonBytes, toJsonBytes} from './json';
 import {
   color,
-  FARTHEST,
   flag,
   listOf,
   numberIn,
@@ -24,37 +18,13 @@ import {
 
 const CURVES = Object.keys(pressureCurves);
 
-// This meets every sample of a scene, so it calls nothing. NaN fails each comparison.
-function areInRange(points) {
-  for (let at = 0; at < points.length; at += SAMPLE_SIZE) {
-    const x = points[at];
-    const y = points[at + 1];
-    const pressure = points[at + PRESSURE];
-    const fade = points[at + FADE];
-    const time = points[at + TIME];
-    const isInRange =
-      x >= -FARTHEST &&
-      x <= FARTHEST &&
-      y >= -FARTHEST &&
-      y <= FARTHEST &&
-      time >= -FARTHEST &&
-      time <= FARTHEST &&
-      pressure >= 0 &&
-      pressure <= 1 &&
-      fade >= 0 &&
-      fade <= 1;
-    if (!isInRange) return false;
-  }
-  return true;
-}
-
 const samples = v.pipe(
   v.instance(Float32Array),
   v.check(
     ({length}) => length > 0 && length % SAMPLE_SIZE === 0,
     'must hold one or more whole samples',
   ),
-  v.check(areInRange, ({input}) =>
+  v.check(areSamplesInRange, ({input}) =>
     input.every(Number.isFinite)
       ? 'holds a position, pressure, fade or time that is out of range'
       : 'holds a number that is not finite',
@@ -81,7 +51,7 @@ const drawingWith = (points) =>
       recordOf({
         color,
         // Pegs scale a line, so its width can lie far outside the pen's range.
-        baseWidth: numberIn({min: 0, max: FARTHEST}),
+        baseWidth: numberIn({min: 0, max: MAX_MAGNITUDE}),
         opacity: share,
         pressureCurve: v.picklist(
           CURVES,
@@ -102,9 +72,12 @@ export const encodeDrawing = (strokes, subject) =>
 
 export function decodeDrawing(bytes, drawing, subject) {
   const json = fromJsonBytes(bytes, subject, {isAscii: true});
-  return readValue(openedDrawing, json, subject).strokes.map((stroke, order) =>
-    makeStroke({
+  const {strokes} = readValue(openedDrawing, json, subject);
+  return strokes.map((stroke, order) =>
+    withBounds({
       ...stroke,
+      // A shared prefix keeps the inserts on a few pages of the id index. Random ids dirty a page each.
+      id: `${drawing.id}:${order}`,
       drawingId: drawing.id,
       order,
       offPeg: stroke.offPeg && drawing.offPart,

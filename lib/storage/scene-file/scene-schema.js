@@ -8,9 +8,9 @@ import {
   PAPER_SIDE,
   PEG_SCALE,
 } from '../../scene/limits';
+import {MAX_MAGNITUDE} from '../../scene/stroke-validation';
 import {
   color,
-  FARTHEST,
   flag,
   listOf,
   numberIn,
@@ -38,7 +38,10 @@ const name = v.pipe(
 );
 
 const drawingNumber = wholeNumberIn({min: 1, max: HIGHEST_NUMBER});
-const offset = v.optional(numberIn({min: -FARTHEST, max: FARTHEST}), 0);
+const offset = v.optional(
+  numberIn({min: -MAX_MAGNITUDE, max: MAX_MAGNITUDE}),
+  0,
+);
 const scaleIn = ({min, max}) =>
   v.optional(numberIn({min: min / SLACK, max: max * SLACK}), 1);
 

@@ -4,9 +4,6 @@ import {SceneFileError} from './errors';
 
 // Schemas whose messages finish a sentence that starts with the field's name.
 
-// Far past anything drawn, and near enough that the painter's sums stay finite.
-export const FARTHEST = 1e9;
-
 const rangeOf = ({min, max}) =>
   [min, max].map((end) => end.toLocaleString('en-US')).join(' to ');
 

@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 
 import {between} from './hands';
 
-const getCenter = async (locator) => {
+export const getCenter = async (locator) => {
   const {x, y, width, height} = await locator.boundingBox();
   return {x: x + width / 2, y: y + height / 2};
 };

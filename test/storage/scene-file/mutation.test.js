@@ -86,12 +86,14 @@ const zipSplice = fc.record({
   deleteCount: fc.constantFrom(0, 1, 50, Infinity),
 });
 
-const textSplice = fc.record({
-  path: fc.constantFrom(...Object.keys(ENTRIES)),
-  offset: fc.nat(),
-  inserted: fc.string({maxLength: 1}),
-  deleteCount: fc.nat(1),
-});
+const textSplice = fc
+  .record({
+    path: fc.constantFrom(...Object.keys(ENTRIES)),
+    offset: fc.nat(),
+    inserted: fc.string({maxLength: 1}),
+    deleteCount: fc.nat(1),
+  })
+  .filter(({inserted, deleteCount}) => inserted.length + deleteCount > 0);
 
 const valueReplacement = fc.record({
   keyPath: fc.constantFrom(
