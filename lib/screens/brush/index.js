@@ -10,11 +10,12 @@ import sizeSettingOf from './size-setting';
 
 const styles = {
   chip: {...floating, width: 76, gap: 6, paddingHorizontal: 0},
+  compactChip: {width: 56, gap: 3},
   nib: {width: 10, height: 10, borderRadius: 5, borderWidth: 1.5},
 };
 
 // The chip wears the ink's colour, and opens the options of the tool in hand.
-export default function BrushChip() {
+export default function BrushChip({isCompact}) {
   const tool = useEditorState((state) => state.tool);
   const sizeSetting = sizeSettingOf(tool);
   const size = useSetting(sizeSetting).value;
@@ -38,7 +39,11 @@ export default function BrushChip() {
         ref={ref}
         label="Brush"
         onPress={open}
-        style={[styles.chip, {backgroundColor: ground}]}>
+        style={[
+          styles.chip,
+          isCompact && styles.compactChip,
+          {backgroundColor: ground},
+        ]}>
         <View
           style={[
             styles.nib,

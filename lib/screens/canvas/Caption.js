@@ -1,15 +1,18 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
 import {View} from 'react-native';
 
 import {Label} from '../../controls';
-import {colors, RADIUS} from '../../controls/theme';
+import {colors, RADIUS, row} from '../../controls/theme';
 import {countFramesOf, drawingIn, labelOf} from '../../scene/queries';
 import {useEditorState, useSetting} from '../session';
 import {countOf} from '../words';
 
-const FIRST_HINT = 'Draw your first pose, then tap Next drawing.';
+const FIRST_HINT = 'Draw your first pose, then tap Next drawing';
 
 const styles = {
   caption: {
+    ...row,
+    gap: 4,
     alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: 8,
@@ -37,6 +40,9 @@ export default function Caption() {
     caption && (
       <View style={styles.caption}>
         <Label as="caption">{caption}</Label>
+        {caption === FIRST_HINT && (
+          <FilePlus size={16} color={colors.caption} aria-hidden />
+        )}
       </View>
     )
   );

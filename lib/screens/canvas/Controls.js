@@ -32,7 +32,7 @@ export default function Controls({
   onExport,
   onSceneSettings,
 }) {
-  const {isPhone, isUpright, across} = useLayout();
+  const {isPhone, isNarrow, isUpright, across} = useLayout();
   const hasToolRow = isPhone && isUpright;
   return (
     <PassThrough style={styles.controls}>
@@ -50,7 +50,7 @@ export default function Controls({
           )}
         </PassThrough>
         <Tray style={across}>
-          <LightTableButton isCompact={isPhone} />
+          <LightTableButton isCompact={isNarrow} />
           <Button label="Export" icon={Share} onPress={onExport} />
           <Button
             label="X-Sheet"
@@ -68,7 +68,7 @@ export default function Controls({
             <Rule />
             <HistoryButtons />
           </Tray>
-          <BrushChip />
+          <BrushChip isCompact={isNarrow} />
         </PassThrough>
       )}
 
