@@ -10,7 +10,7 @@ module.exports = {
   reporter: 'list',
   // Tests time nothing: these limits only end one that hangs.
   timeout: 120000,
-  expect: {timeout: 20000},
+  expect: {timeout: 20000, toPass: {timeout: 20000}},
   use: {
     baseURL,
     viewport: {width: 1366, height: 1024},

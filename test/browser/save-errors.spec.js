@@ -1,6 +1,6 @@
 import {expect, test} from './support';
 import {failWrites} from './support/faults';
-import {drawLines, getLinePoints} from './support/lines';
+import {drawLines, expectInkInExport, getLinePoints} from './support/lines';
 
 const IO_ERROR = {name: 'InvalidStateError', message: 'Injected I/O error.'};
 
@@ -33,6 +33,10 @@ test.describe('with a stroke unsaved after an I/O error', () => {
     await expect(getBanner(page)).toBeVisible();
     await app.pen.up(points.at(-1));
     await expect(getBanner(page)).toBeHidden();
+  });
+
+  test('an export includes the stroke', async ({app, page}) => {
+    await expectInkInExport(page, app);
   });
 
   test('closing the tab asks for confirmation', async ({page}) => {

@@ -1,10 +1,13 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 
 import {StorageFull} from '../../services/errors';
+import files from './files';
 import createWasmDriver from './wasm-driver';
 
 const MAX_RETRY_COUNT = 50;
 const RETRY_DELAY_MS = 100;
+const RESERVE_PATH = 'quota-reserve';
+const RESERVE_BYTES = 64 * 2 ** 10;
 
 // The VFS reports every OPFS exception as SQLITE_IOERR and passes the original
 // only to its logger. That original tells an exceeded quota from other failures.
@@ -38,7 +41,13 @@ async function installVfs(sqlite, retryCount = 0) {
 
 async function openDriver() {
   const sqlite = await loadSqlite();
+  // Installing the VFS creates a temporary file, which fails on an exhausted
+  // quota. The reserve file holds quota for it between launches, where it fits.
+  await files.remove(RESERVE_PATH).catch(() => {});
   const {OpfsSAHPoolDb} = await installVfs(sqlite);
+  await files
+    .write(RESERVE_PATH, new Uint8Array(RESERVE_BYTES))
+    .catch(() => {});
   return createWasmDriver(sqlite, new OpfsSAHPoolDb('/threepeg.db'));
 }
 

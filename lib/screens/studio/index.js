@@ -1,13 +1,23 @@
 import {useEffect, useState} from 'react';
 
 import {useServices} from '../../services/context';
-import {NewerDatabase} from '../../services/errors';
+import {NewerDatabase, StorageFull} from '../../services/errors';
 import {SessionContext} from '../session';
 import Message from './Message';
 import openSession from './open-session';
 import Screens from './Screens';
 
-const ERROR_TITLE = 'Your scenes could not be opened';
+function describeError(error) {
+  if (error instanceof NewerDatabase) return {text: error.message};
+  const advice =
+    error instanceof StorageFull
+      ? 'Free some space on this device, then open Threepeg again.'
+      : 'Close Threepeg and open it again to try once more.';
+  return {
+    text: `Nothing has been changed or deleted. ${advice}`,
+    detail: error.message,
+  };
+}
 
 export default function Studio() {
   const services = useServices();
@@ -18,15 +28,11 @@ export default function Studio() {
     openSession(services).then(setSession, setError);
   }, [services]);
 
-  if (error instanceof NewerDatabase) {
-    return <Message title={ERROR_TITLE} text={error.message} />;
-  }
   if (error) {
     return (
       <Message
-        title={ERROR_TITLE}
-        text="Nothing has been changed or deleted. Close Threepeg and open it again to try once more."
-        detail={error.message}
+        title="Your scenes could not be opened"
+        {...describeError(error)}
       />
     );
   }

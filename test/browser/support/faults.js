@@ -3,11 +3,19 @@
 // The SQL worker is the first that the app starts.
 const getSqlWorker = (page) => page.workers()[0];
 
-// Puts the origin over its quota. Resolves a function that restores the quota.
+// Sets the origin's quota to the size of its OPFS files. Resolves a function that restores it.
 export async function exhaustQuota(page) {
+  const quotaSize = await page.evaluate(async () => {
+    async function getSize(handle) {
+      if (handle.kind === 'file') return (await handle.getFile()).size;
+      const sizes = await Array.fromAsync(handle.values(), getSize);
+      return sizes.reduce((sum, size) => sum + size, 0);
+    }
+    return getSize(await navigator.storage.getDirectory());
+  });
   const session = await page.context().newCDPSession(page);
   const {origin} = new URL(page.url());
-  await session.send('Storage.overrideQuotaForOrigin', {origin, quotaSize: 1});
+  await session.send('Storage.overrideQuotaForOrigin', {origin, quotaSize});
   return () => session.send('Storage.overrideQuotaForOrigin', {origin});
 }
 

@@ -25,6 +25,13 @@ function createLargeSceneFile() {
 export const importLargeScene = (page, app) =>
   chooseSceneFile(page, app, createLargeSceneFile());
 
+export const getSceneNames = (page) =>
+  page
+    .getByRole('button', {name: /^More for /})
+    .evaluateAll((buttons) =>
+      buttons.map(({ariaLabel}) => ariaLabel.replace('More for ', '')),
+    );
+
 export const waitForThumbnail = (app, sceneName) =>
   app.control(`Open ${sceneName}`).locator('img').waitFor({state: 'attached'});
 

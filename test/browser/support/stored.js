@@ -58,15 +58,17 @@ export async function modifyDatabase(page, sql) {
   await writeDatabase(page, Buffer.concat(pages.map(({data}) => data)));
 }
 
-// Resolves a message for each integrity error, orphaned row or incomplete project.
-export async function findDatabaseErrors(page) {
-  const driver = await openSqlite(await databaseBytes(page));
-  const rows = await driver.read(
-    `SELECT integrity_check AS message FROM pragma_integrity_check WHERE message != 'ok'
-    UNION ALL SELECT 'orphaned row in ' || [table] FROM pragma_foreign_key_check
-    UNION ALL SELECT 'incomplete project ' || name FROM projects WHERE NOT isWhole`,
-  );
-  return rows.map(({message}) => message);
+// Fails on an integrity error, orphaned row or incomplete project. Retries a read that overlaps a write.
+export async function expectValidDatabase(page) {
+  await expect(async () => {
+    const driver = await openSqlite(await databaseBytes(page));
+    const errors = await driver.read(
+      `SELECT integrity_check AS message FROM pragma_integrity_check WHERE message != 'ok'
+      UNION ALL SELECT 'orphaned row in ' || [table] FROM pragma_foreign_key_check
+      UNION ALL SELECT 'incomplete project ' || name FROM projects WHERE NOT isWhole`,
+    );
+    expect(errors).toEqual([]);
+  }).toPass();
 }
 
 // The first scene in the browser's own database file, with all its strokes.
