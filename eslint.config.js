@@ -66,6 +66,28 @@ const nodeGlobalsOff = Object.fromEntries(
   Object.keys(globals.node).map((name) => [name, 'off']),
 );
 
+const restrictedSyntax = ['ForInStatement', 'LabeledStatement'];
+
+// Browsers and Node have these, but Hermes and React Native's polyfills do not.
+const unsupportedOnHermes = [
+  'Identifier[name=/^(Atomics|FinalizationRegistry|Float16Array|Iterator|SharedArrayBuffer)$/]',
+  'MemberExpression[property.name=/^(fromAsync|fromBase64|groupBy|throwIfAborted|toBase64|toSorted|transfer)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  // Iterator helpers, such as map.values().filter().
+  'MemberExpression[object.arguments.length=0][object.callee.property.name=/^(entries|keys|values)$/][property.name!="next"]',
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({selector, message: 'Hermes does not support this.'}));
+
+const browserOnlyPackages = [
+  '@sqlite.org/*',
+  'canvaskit-wasm',
+  'mediabunny',
+  'next',
+  'react-dom',
+  'react-native-web',
+  'tinykeys',
+];
+
 const tooling = ['*.config.js', '.*.js', '{.ci,bench,dev,scripts,test}/**'];
 
 module.exports = [
@@ -111,9 +133,23 @@ module.exports = [
       'no-bitwise': 'off',
       'no-param-reassign': ['error', {props: false}],
       // Every engine that we run on has for…of.
-      'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement'],
+      'no-restricted-syntax': ['error', ...restrictedSyntax],
       // Exports and scene files stream: one piece at a time is the point.
       'no-await-in-loop': 'off',
+    },
+  },
+  {
+    // The code of the native bundle.
+    files: ['index.js', 'App.js', 'lib/**'],
+    ignores: ['lib/platform/browser/**'],
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-imports': ['error', {patterns: browserOnlyPackages}],
+      'no-restricted-syntax': [
+        'error',
+        ...restrictedSyntax,
+        ...unsupportedOnHermes,
+      ],
     },
   },
   {
