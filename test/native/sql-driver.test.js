@@ -51,7 +51,7 @@ describe('the native SQL driver', () => {
   it('reads a blob as a Uint8Array', async () => {
     const points = Uint8Array.of(1, 2);
     database.executeAsync.mockResolvedValueOnce({
-      results: [{points: points.buffer}],
+      rows: {length: 1, item: () => ({points: points.buffer})},
     });
     expect(await driver.read('SELECT points FROM strokes')).toEqual([{points}]);
   });

@@ -34,8 +34,11 @@ export default function openSqlDriver() {
   database ??= open({name: 'threepeg.db'});
   return {
     async read(sql, values) {
-      const {results} = await database.executeAsync(sql, values);
-      return results.map(fromNative);
+      // `results` is a native getter that would convert every row a second time.
+      const {rows} = await database.executeAsync(sql, values);
+      return Array.from({length: rows.length}, (_, index) =>
+        fromNative(rows.item(index)),
+      );
     },
 
     // Not transaction(): on a full disk, its failing rollback hides the cause.
