@@ -3,7 +3,7 @@ import createWasmDriver from '../../lib/platform/browser/wasm-driver';
 let loading = null;
 
 // The package is an ES module that reads import.meta, so Node loads it and not the test runner.
-function loadSqlite() {
+export function loadSqlite() {
   const nodeRequire = process
     .getBuiltinModule('module')
     .createRequire(__filename);
