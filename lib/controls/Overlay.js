@@ -22,7 +22,7 @@ function OverlayContent({style, children}) {
 }
 
 // Covers the window from any depth of the tree, traps the focus, and closes on
-// Escape or Back.
+// Escape or Back. On iOS only one may open or close at a time.
 export function WindowOverlay({label, onClose, style, children}) {
   return (
     <Modal

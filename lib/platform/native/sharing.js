@@ -26,7 +26,8 @@ async function saveFile({uri, name, mimeType}) {
 
 export default {
   savesByDownload: false,
-  send: shareFile,
+  // It is called as the anchor mounts, and an iPad crashes if the native view is not there yet.
+  send: (file) => shareFile({...file, anchor: null}),
   saveFile,
   shareFile,
   canShare: () => true,
