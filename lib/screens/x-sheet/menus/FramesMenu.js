@@ -61,7 +61,7 @@ export default function FramesMenu({anchor, onClose}) {
       disabled: !range,
       onPress() {
         editor.goTo({frame: range.from});
-        rows.pageToItem(range.from - 1);
+        rows.scrollIntoView(range.from - 1);
       },
     },
     !isRangeLooped && {
