@@ -1,18 +1,4 @@
-import Head from 'next/head';
-
 import '../lib/platform/browser/page.css';
+import Site from '../lib/platform/browser/Site';
 
-export default function Site({Component}) {
-  return (
-    <>
-      <Head>
-        <title>Threepeg</title>
-        <meta
-          name="viewport"
-          content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
-        />
-      </Head>
-      <Component />
-    </>
-  );
-}
+export default Site;

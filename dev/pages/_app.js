@@ -1,3 +1,5 @@
-import Site from '../../pages/_app';
+// Next allows global CSS imports only in the _app of the root that it serves.
+import '../../lib/platform/browser/page.css';
+import Site from '../../lib/platform/browser/Site';
 
 export default Site;

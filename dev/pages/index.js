@@ -1,7 +1,18 @@
+import Head from 'next/head';
+
 import Launch from '../../lib/platform/browser/Launch';
 
-const load = () => Promise.all([import('../Sandbox'), import('../services')]);
+const loadModules = () =>
+  Promise.all([import('../Sandbox'), import('../services')]);
 
 export default function SandboxPage() {
-  return <Launch load={load} />;
+  return (
+    <>
+      <Head>
+        {/* This root does not serve public/. An empty icon avoids a 404 for /favicon.ico. */}
+        <link rel="icon" href="data:," />
+      </Head>
+      <Launch load={loadModules} />
+    </>
+  );
 }
