@@ -16,7 +16,6 @@ import {downloadSceneFile} from './support/scene-files';
 import {databaseBytes, expectValidDatabase, unloadApp} from './support/stored';
 
 const SAVED_LINES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
-const UNSAVED_LINES = [10, 11];
 // Enough samples to overflow a database page, so that the file must grow.
 const LONG_SAMPLE_COUNT = 250;
 
@@ -45,9 +44,9 @@ test.describe('with 10 strokes saved and 2 over the quota', () => {
     restoreQuota = await exhaustQuota(page);
     await page.goto('/');
     await app.openScene();
-    await drawLines(app, UNSAVED_LINES.slice(0, 1), LONG_SAMPLE_COUNT);
+    await drawLines(app, [10], LONG_SAMPLE_COUNT);
     await expect(getBanner()).toBeVisible();
-    await drawLines(app, UNSAVED_LINES.slice(1));
+    await drawLines(app, [11]);
   });
 
   test.afterEach(() => browser.close());
@@ -69,6 +68,7 @@ test.describe('with 10 strokes saved and 2 over the quota', () => {
     await expect(getBanner()).toBeVisible();
     await app.press('Library');
     await app.openScene();
+    // Hiding the banner moves the paper back to where lines 9 and 10 were drawn.
     await restoreQuota();
     await expect(getBanner()).toBeHidden();
     await expectLines(app, [9, 10]);

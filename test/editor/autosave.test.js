@@ -1,5 +1,4 @@
 import {StorageFull} from '../../lib/services/errors';
-import {openSceneFile, saveSceneFile} from '../../lib/storage/scene-file';
 import {countStrokes, openStoredLibrary} from '../support/stored-library';
 
 let fixture;
@@ -121,20 +120,9 @@ describe('with 10 strokes saved and 2 rejected by SQLITE_FULL', () => {
   });
 
   test('a scene file has 12 strokes', async () => {
-    const chunks = [];
-    await saveSceneFile(editor, (chunk) => chunks.push(chunk), jest.fn());
-    const bytes = new Uint8Array(Buffer.concat(chunks));
-    const file = {
-      size: bytes.length,
-      read: async (offset, length) => bytes.slice(offset, offset + length),
-    };
-
+    const bytes = await fixture.saveFile(fixture.projectId);
     const otherDevice = await openStoredLibrary();
-    const importedId = await openSceneFile(
-      otherDevice.library,
-      file,
-      jest.fn(),
-    );
+    const importedId = await otherDevice.openFile(bytes);
     expect(await otherDevice.countStoredStrokes(importedId)).toBe(12);
   });
 

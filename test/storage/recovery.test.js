@@ -8,8 +8,6 @@ import openSqlProjectStore from '../../lib/storage/project-store';
 import openSqlite from '../support/sqlite';
 import {openStoredLibrary} from '../support/stored-library';
 
-const TABLES = ['projects', 'levels', 'drawings', 'cells', 'strokes'];
-
 let fixture;
 let driver;
 let projectStore;
@@ -20,14 +18,6 @@ beforeEach(async () => {
   await fixture.drawStrokes(20);
   await fixture.editor.save();
 });
-
-async function countRows() {
-  const counts = TABLES.map((table) => `(SELECT count(*) FROM ${table})`);
-  const [{rowCount}] = await driver.read(
-    `SELECT ${counts.join(' + ')} AS rowCount`,
-  );
-  return rowCount;
-}
 
 describe('opening the database', () => {
   it('rejects a newer schema version without writing', async () => {
@@ -55,7 +45,7 @@ describe('opening the database', () => {
   it('purges an incomplete project', async () => {
     await driver.read('UPDATE projects SET isWhole = 0');
     await openSqlProjectStore(driver);
-    expect(await countRows()).toBe(0);
+    expect(await fixture.countRows()).toBe(0);
   });
 });
 
@@ -96,7 +86,24 @@ describe('deleteProject', () => {
   it('succeeds at max_page_count', async () => {
     await fixture.fillDisk();
     await projectStore.deleteProject(fixture.projectId);
-    expect(await countRows()).toBe(0);
+    expect(await fixture.countRows()).toBe(0);
+  });
+
+  it('deletes in batches when the journal fits only 3 strokes', async () => {
+    const {write} = driver;
+    const countStrokes = async () =>
+      (await driver.read('SELECT id FROM strokes')).length;
+    jest.spyOn(driver, 'write').mockImplementation(async (commands) => {
+      const [{sql, rows}] = commands;
+      // Deleting a parent row cascades to every stroke.
+      const deletedCount = sql.includes('FROM strokes')
+        ? rows.length
+        : await countStrokes();
+      if (sql.startsWith('DELETE') && deletedCount > 3) throw new StorageFull();
+      await write(commands);
+    });
+    await projectStore.deleteProject(fixture.projectId);
+    expect(await fixture.countRows()).toBe(0);
   });
 
   it('keeps the project intact when its first write fails', async () => {

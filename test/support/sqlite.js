@@ -14,6 +14,8 @@ export function loadSqlite() {
 // Real SQLite in memory, empty or holding a database file's bytes.
 export default async function openSqlite(bytes) {
   const sqlite = await loadSqlite();
+  // The warnings repeat errors that are also thrown.
+  sqlite.config.warn = () => {};
   const {capi, oo1, wasm} = sqlite;
   const database = new oo1.DB();
   if (bytes) {
