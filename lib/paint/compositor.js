@@ -4,10 +4,11 @@ import createRasterLayer from './raster-layer';
 import createWetLayer from './wet-layer';
 
 // Composites layers onto `surface` for one `view`, redrawing only damaged pixels.
-// A layer is {cels, opacity, wetInk, dirtyAreas}; each is cached on its own surface.
+// A layer is {cels, opacity, wetInk, dirtyAreas}; each is cached on
+// `getLayerSurface(index)`, which the caller owns.
 export default function createCompositor({
   surface,
-  surfaces,
+  getLayerSurface,
   painter,
   view,
   paintBackground,
@@ -24,7 +25,13 @@ export default function createCompositor({
   }
 
   function updateLayer(layer, index) {
-    rasterLayers[index] ??= createRasterLayer({surfaces, painter, size, view});
+    const getSurface = () => getLayerSurface(index);
+    rasterLayers[index] ??= createRasterLayer({
+      getSurface,
+      painter,
+      size,
+      view,
+    });
     invalidate(rasterLayers[index].update(layer));
     if (layer.opacity !== opacities[index]) {
       invalidate(rasterLayers[index].getInkBounds());
@@ -63,8 +70,6 @@ export default function createCompositor({
       return renderedArea;
     },
 
-    dispose() {
-      [...rasterLayers, wetLayer].forEach((layer) => layer.dispose());
-    },
+    dispose: wetLayer.dispose,
   };
 }

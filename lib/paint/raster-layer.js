@@ -13,8 +13,9 @@ function diffCels(previous, next) {
   return [{...next, strokes: [...gone, ...added], isOnTop}];
 }
 
-// A transparent surface that caches some cels, and repaints only where they change.
-export default function createRasterLayer({surfaces, painter, size, view}) {
+// Caches some cels on a transparent surface, and repaints only where they change.
+// `getSurface` is first called when there is ink to paint.
+export default function createRasterLayer({getSurface, painter, size, view}) {
   let surface = null;
   let current = {cels: [], dirtyAreas: []};
   let inkBounds = NOWHERE;
@@ -27,7 +28,10 @@ export default function createRasterLayer({surfaces, painter, size, view}) {
 
   function paintCels(cels, area, {shouldClear}) {
     if (!hasPixels(area)) return;
-    surface ??= surfaces.make(size.width, size.height);
+    if (!surface) {
+      surface = getSurface();
+      surface.getCanvas().clear(CLEAR);
+    }
     const canvas = surface.getCanvas();
     if (shouldClear) clippedTo(canvas, area, () => canvas.clear(CLEAR));
     cels.forEach((cel) => painter.paintCel(canvas, cel, view, area));
@@ -84,7 +88,5 @@ export default function createRasterLayer({surfaces, painter, size, view}) {
       canvas.drawImage(image, bounds[0], bounds[1]);
       image.dispose();
     },
-
-    dispose: () => surface?.dispose(),
   };
 }

@@ -22,10 +22,13 @@ export default function startPresenter({
   painter,
   screen: {surfaceView, width, height, pixelRatio},
 }) {
-  const surface = surfaces.make(
-    Math.round(width * pixelRatio),
-    Math.round(height * pixelRatio),
-  );
+  const createSurface = () =>
+    surfaces.make(
+      Math.round(width * pixelRatio),
+      Math.round(height * pixelRatio),
+    );
+  const surface = createSurface();
+  const layerSurfaces = [];
   const selectLayers = createLayerSelector(editor, settings);
   let compositor = null;
   // What `surface` holds: {view, project, layers}.
@@ -36,13 +39,19 @@ export default function startPresenter({
   let frameRequest = null;
   let idleTimer = null;
 
+  // Reused for every view: native Skia frees a disposed surface only at garbage collection.
+  function getLayerSurface(index) {
+    layerSurfaces[index] ??= createSurface();
+    return layerSurfaces[index];
+  }
+
   function resetCompositor(viewInPoints, paper) {
     const view = compose(scale(pixelRatio), viewInPoints);
     const background = {paper, deskColor: colors.desk, view, pixelRatio};
     compositor?.dispose();
     compositor = createCachingCompositor({
       surface,
-      surfaces,
+      getLayerSurface,
       painter,
       view,
       paintBackground: (canvas, area) => paintPaper(canvas, area, background),
@@ -131,6 +140,7 @@ export default function startPresenter({
     cancelAnimationFrame(frameRequest);
     clearTimeout(idleTimer);
     compositor?.dispose();
+    layerSurfaces.forEach((layerSurface) => layerSurface.dispose());
     surface.dispose();
   };
 }
