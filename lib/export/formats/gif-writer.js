@@ -55,6 +55,7 @@ export default function createGifWriter({width, height}, palette, append) {
   // Palette indices by 0xBBGGRR, filled on demand. 0 means not yet computed.
   const indexByColor = new Uint8Array(2 ** 24);
   const displayedIndices = new Uint8Array(width * height);
+  const frameIndices = new Uint8Array(width * height);
   let isFirstFrame = true;
 
   function getPaletteIndex(pixel) {
@@ -66,7 +67,9 @@ export default function createGifWriter({width, height}, palette, append) {
   // Returns the rectangle's palette indices, TRANSPARENT_INDEX where unchanged.
   function diffRect(surface, [left, top, right, bottom]) {
     const rowLength = right - left;
-    const changedIndices = new Uint8Array(rowLength * (bottom - top));
+    const changedIndices = frameIndices
+      .subarray(0, rowLength * (bottom - top))
+      .fill(TRANSPARENT_INDEX);
     for (let stripTop = top; stripTop < bottom; stripTop += ROWS_PER_READ) {
       const stripBottom = Math.min(stripTop + ROWS_PER_READ, bottom);
       const pixels = readPixels(surface, [left, stripTop, right, stripBottom]);

@@ -2,8 +2,8 @@ import {errorCodes, saveDocuments} from '@react-native-documents/picker';
 import {findNodeHandle, Platform, Share} from 'react-native';
 import FileShare from 'react-native-share';
 
-// `anchor` is the view that an iPad's popover points at. React Native's own
-// Share cannot send a file on Android.
+// `anchor` is the view that an iPad's popover points at; iOS crashes if it is not
+// mounted yet. React Native's own Share cannot send a file on Android.
 const shareFile = ({uri, mimeType, anchor}) =>
   Platform.OS === 'ios'
     ? Share.share({url: uri}, {anchor: findNodeHandle(anchor) ?? undefined})
@@ -26,8 +26,7 @@ async function saveFile({uri, name, mimeType}) {
 
 export default {
   savesByDownload: false,
-  // It is called as the anchor mounts, and an iPad crashes if the native view is not there yet.
-  send: (file) => shareFile({...file, anchor: null}),
+  send: shareFile,
   saveFile,
   shareFile,
   canShare: () => true,
