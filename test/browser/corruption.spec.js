@@ -1,7 +1,7 @@
 import {expect, test} from './support';
 import {drawLines, expectLines} from './support/lines';
 import {
-  databaseBytes,
+  readDatabase,
   modifyDatabase,
   unloadApp,
   writeDatabase,
@@ -16,18 +16,18 @@ test.beforeEach(async ({app, page}) => {
 
 test('a database from a newer version is left unchanged', async ({page}) => {
   await modifyDatabase(page, 'PRAGMA user_version = 999');
-  const expected = await databaseBytes(page);
+  const expected = await readDatabase(page);
   await page.goto('/');
   await expect(page.getByText('saved by a newer Threepeg')).toBeVisible();
-  expect(expected.equals(await databaseBytes(page))).toBe(true);
+  expect(expected.equals(await readDatabase(page))).toBe(true);
 });
 
 test('a database with a corrupt header is left unchanged', async ({page}) => {
-  const expected = (await databaseBytes(page)).fill(0xff, 0, 100);
+  const expected = (await readDatabase(page)).fill(0xff, 0, 100);
   await writeDatabase(page, expected);
   await page.goto('/');
   await expect(page.getByText('file is not a database')).toBeVisible();
-  expect(expected.equals(await databaseBytes(page))).toBe(true);
+  expect(expected.equals(await readDatabase(page))).toBe(true);
 });
 
 test('a drawing with a corrupt stroke shows its other strokes', async ({

@@ -13,7 +13,7 @@ import {
 import {drawLines, expectLines} from './support/lines';
 import launchPersistentBrowser from './support/persistent-browser';
 import {downloadSceneFile} from './support/scene-files';
-import {databaseBytes, expectValidDatabase, unloadApp} from './support/stored';
+import {readDatabase, expectValidDatabase, unloadApp} from './support/stored';
 
 const SAVED_LINES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 // Enough samples to overflow a database page, so that the file must grow.
@@ -80,7 +80,7 @@ test.describe('with 10 strokes saved and 2 over the quota', () => {
     await expect(getBanner()).toBeHidden();
     await app.expectStored([12]);
     await expect(async () => {
-      expect((await databaseBytes(page)).length).toBeLessThan(200000);
+      expect((await readDatabase(page)).length).toBeLessThan(200000);
     }).toPass();
   });
 
