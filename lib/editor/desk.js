@@ -1,14 +1,18 @@
-import {ghostsUnder} from '../scene/light-table';
+import ghostsUnder from '../scene/light-table';
 import {drawingIn} from '../scene/queries';
 
-// What lies in front of the animator: all that a tool needs to know, and what the paper shows.
-export default function deskOf({scene, cell, loop, heldDrawingId}, settings) {
+// Derives what the tools and the renderer need from the editor's state:
+//   drawing, ghosts   the current drawing or null, and the ghosts under it
+//   inReach           those drawings, topmost first
+//   loose, held       the off-peg ones among them, and the selected one or null
+export default function getDesk(state, settings) {
+  const {scene, cell, loop, heldDrawingId, passingFrame = null} = state;
   const counts = settings.lightTable
     ? {before: settings.onionBefore, after: settings.onionAfter}
     : {before: 0, after: 0};
   const drawing = drawingIn(scene, cell);
-  const ghosts = ghostsUnder(scene, cell, counts, loop);
-  // The top sheet first.
+  const ghosts =
+    passingFrame === null ? ghostsUnder(scene, cell, counts, loop) : [];
   const inReach = [drawing, ...ghosts.map((ghost) => ghost.drawing)].filter(
     Boolean,
   );

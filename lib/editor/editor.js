@@ -6,10 +6,11 @@ import {refuseLockedChanges} from '../scene/locks';
 import {applyPatch, invertPatch, toBatch} from '../scene/patch';
 import {levelsInOrder} from '../scene/queries';
 import Refusal from '../scene/refusal';
+import {requireReplacedInk} from '../scene/unreadable-ink';
 import createAutosave from './autosave';
 import createDisc from './disc';
 import createHistory from './history';
-import createInkLoader, {requireReplacedInk} from './ink-loader';
+import createInkLoader from './ink-loader';
 import {createPlayback} from './playback';
 
 function topLevelOf(scene) {
@@ -41,6 +42,7 @@ export default function createEditor(projectStore, storedScene) {
   // What a gesture under way shows: {isDrawing, patch, wetInk, ring, lasso}. It
   // changes with every sample, so it is kept away from what screens subscribe to.
   const draft = createStore(() => ({}));
+  const disc = createDisc();
   const history = createHistory();
   const autosave = createAutosave(projectStore, store.setState);
   const playback = createPlayback(store);
@@ -114,31 +116,40 @@ export default function createEditor(projectStore, storedScene) {
       cell: cellWithin(scene, {...cell, ...place}),
     }));
 
-  // While a tool is on the paper, whatever else is pressed is the heel of the hand.
-  const unlessDrawing =
+  // A press on a control during a tool gesture is taken to be the palm.
+  const ignoreWhileDrawing =
     (command) =>
-    (...values) => {
-      if (draft.getState().isDrawing) return undefined;
-      if (store.getState().isPlaying) playback.stop();
+    (...values) =>
+      draft.getState().isDrawing ? undefined : command(...values);
+
+  const guardCommand = (command) =>
+    ignoreWhileDrawing((...values) => {
+      const {isPlaying, passingFrame} = store.getState();
+      if (isPlaying || passingFrame !== null) playback.stop();
       return command(...values);
-    };
+    });
 
   return {
     store,
     draft,
-    disc: createDisc(),
+    disc: {
+      ...disc,
+      mirror: ignoreWhileDrawing(disc.mirror),
+      fitPaper: ignoreWhileDrawing(disc.fitPaper),
+    },
     say,
     loadInk: inkLoader.loadDrawings,
     readInk: inkLoader.readStrokes,
-    edit: unlessDrawing(edit),
-    undo: unlessDrawing(undo),
-    redo: unlessDrawing(redo),
-    goTo: unlessDrawing(goTo),
-    play: unlessDrawing(playback.play),
-    flipTo: playback.flipTo,
+    edit: guardCommand(edit),
+    undo: guardCommand(undo),
+    redo: guardCommand(redo),
+    goTo: guardCommand(goTo),
+    play: guardCommand(playback.play),
+    flipTo: ignoreWhileDrawing(playback.flipTo),
     stop: playback.stop,
     save: autosave.save,
     discard: autosave.discard,
+    hasQueuedEdit: () => pendingLoad !== null,
     showDraft: (shown = {}) => draft.setState(shown, true),
     pickTool: (tool) => store.setState({tool}),
     holdDrawing: (heldDrawingId) => store.setState({heldDrawingId}),

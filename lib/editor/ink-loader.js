@@ -1,14 +1,11 @@
 import {applyPatch} from '../scene/patch';
-import {countFramesOf, labelOf, requireInk} from '../scene/queries';
-import Refusal from '../scene/refusal';
+import {countFramesOf, getDrawingName} from '../scene/queries';
 import {isValidStroke} from '../scene/stroke-validation';
+import {UNREADABLE} from '../scene/unreadable-ink';
 import {StorageCorrupt} from '../services/errors';
 
 const CACHE_LIMIT_BYTES = 48 * 2 ** 20;
 const STROKE_OVERHEAD_BYTES = 400;
-
-// Sentinel for a drawing whose strokes failed to load. It renders blank and is read-only.
-const UNREADABLE = [];
 
 const byteSizes = new WeakMap();
 
@@ -21,26 +18,6 @@ function getByteSize(strokes = []) {
     byteSizes.set(strokes, byteSize);
   }
   return byteSizes.get(strokes);
-}
-
-const getDrawingName = (scene, drawingId) =>
-  `Drawing ${labelOf(scene, scene.drawings[drawingId])}`;
-
-// Throws unless the strokes that `patch` replaces are loaded: saving and
-// undoing it both depend on them.
-export function requireReplacedInk(scene, patch) {
-  const isAdded = (id) => !scene.drawings[id] && patch.drawings?.[id];
-  const drawingIds = Object.keys(patch.strokes ?? {}).filter(
-    (id) => !isAdded(id),
-  );
-  requireInk(scene, drawingIds);
-  const unreadableId = drawingIds.find(
-    (id) => scene.strokes[id] === UNREADABLE,
-  );
-  if (unreadableId) {
-    const name = getDrawingName(scene, unreadableId);
-    throw new Refusal(`${name} could not be read, so it cannot be changed.`);
-  }
 }
 
 // Loads strokes into `store`'s scene by drawing, and evicts the least recently used.
@@ -76,7 +53,7 @@ export default function createInkLoader(projectStore, store, showNotice) {
 
   // Omits invalid strokes from the result, and leaves their rows untouched.
   async function fetchStrokes(drawingId) {
-    const name = getDrawingName(getScene(), drawingId);
+    const name = getDrawingName(getScene(), getScene().drawings[drawingId]);
     const strokes = await projectStore.loadStrokes(drawingId).catch((cause) => {
       const message =
         cause instanceof StorageCorrupt

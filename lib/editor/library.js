@@ -31,8 +31,6 @@ export default async function openLibrary(projectStore) {
     if (editors.has(id)) return editors.get(id);
     const scene = await projectStore.loadProject(id);
     if (!scene) throw new Error('The scene is no longer on this device.');
-    if (Object.keys(scene.levels).length === 0)
-      throw new Error('The scene is damaged: its levels are missing.');
     if (!editors.has(id)) {
       const editor = createEditor(projectStore, scene);
       editor.store.subscribe((now, was) => {

@@ -2,73 +2,82 @@ import {compose, translate} from 'transformation-matrix';
 
 import {scaleAbout} from '../ink/placement';
 import createRecogniser from '../tools/recogniser';
-import createHand from './hand';
+import createToolController from './tool-controller';
 
 const STYLUS_NOTICE =
   'Stylus found, so a finger now moves the paper. Change this in Settings.';
 
-// Decides what each contact with the paper is: a tool, a gesture or a palm.
+// Routes each pointer on the paper to a tool or the view, or ignores it as a palm.
 export default function createPaperInput(editor, settings) {
-  const hand = createHand(editor, settings);
-  // The contact that holds the tool: {pointerId, device}.
-  let holder = null;
-  const fingersDown = new Set();
+  const toolController = createToolController(editor, settings);
+  // The pointer that drives the tool: {pointerId, device}.
+  let toolPointer = null;
+  const fingerIds = new Set();
 
-  const toolInHand = () => editor.store.getState().tool;
+  const getTool = () => editor.store.getState().tool;
 
-  function dropFingerStroke() {
-    if (holder?.device !== 'finger') return;
-    holder = null;
-    hand.cancel();
+  function cancelFingerStroke() {
+    if (toolPointer?.device !== 'finger') return;
+    toolPointer = null;
+    toolController.cancelGesture();
   }
 
-  function sayStep(verb, kind) {
+  function announceStep(verb, kind) {
     if (kind) editor.say(`${verb} ${kind}`);
   }
 
   const recogniser = createRecogniser({
     oneFingerGrips: () => !settings.getState().fingerDraws,
     grip(fingers) {
-      dropFingerStroke();
-      const isPegging = fingers.length > 1 && toolInHand() === 'peg';
-      return (isPegging && hand.grip(fingers)) || editor.disc.grip();
+      cancelFingerStroke();
+      const isPegPinch = fingers.length > 1 && getTool() === 'peg';
+      const pegPinch = isPegPinch && toolController.startPegPinch(fingers);
+      return pegPinch || editor.disc.grip();
     },
     onTap(fingerCount) {
-      if (fingerCount === 2) sayStep('Undo', editor.undo());
-      if (fingerCount === 3) sayStep('Redo', editor.redo());
+      if (fingerCount === 2) announceStep('Undo', editor.undo());
+      if (fingerCount === 3) announceStep('Redo', editor.redo());
     },
   });
 
-  function greetStylus() {
+  function handleStylusContact() {
     const {hasMetStylus, fingerDraws} = settings.getState();
     if (hasMetStylus) return;
     settings.setState({hasMetStylus: true, fingerDraws: false});
     if (fingerDraws) editor.say(STYLUS_NOTICE);
   }
 
-  function land({pointerId, device, samples}) {
-    dropFingerStroke();
-    if (device === 'finger') fingersDown.add(pointerId);
-    else if (device !== 'mouse') greetStylus();
-    const {isPlaying} = editor.store.getState();
+  function handlePointerDown({pointerId, device, samples}) {
+    cancelFingerStroke();
+    if (device === 'finger') fingerIds.add(pointerId);
+    else if (device !== 'mouse') handleStylusContact();
+    const {isPlaying, passingFrame} = editor.store.getState();
     if (isPlaying) editor.stop();
-    const draws =
+    const canDraw =
       device !== 'finger' ||
-      (settings.getState().fingerDraws && fingersDown.size === 1);
-    if (holder || !draws) return;
-    holder = {pointerId, device};
+      (settings.getState().fingerDraws && fingerIds.size === 1);
+    if (toolPointer || !canDraw) return;
+    toolPointer = {pointerId, device};
     if (device !== 'finger') recogniser.suspend();
-    if (!isPlaying)
-      hand.land(device === 'eraser' ? 'gum' : toolInHand(), samples);
+    if (isPlaying) return;
+
+    const tool = device === 'eraser' ? 'gum' : getTool();
+    if (passingFrame !== null) {
+      editor.stop();
+      // The other tools target ink, and the flip was showing another drawing's.
+      if (tool !== 'pen') return;
+    }
+    toolController.startGesture(tool, samples);
   }
 
-  function lift({phase, device, samples}) {
-    holder = null;
+  function handleToolPointerEnd({phase, device, samples}) {
+    toolPointer = null;
     recogniser.resume();
-    if (phase === 'up') hand.move(samples);
-    // The system takes back a palm; a pen that it interrupts still drew its line.
-    if (phase === 'cancel' && device === 'finger') hand.cancel();
-    else hand.finish();
+    if (phase === 'up') toolController.moveGesture(samples);
+    // A cancelled finger is a palm. A cancelled pen keeps its stroke.
+    if (phase === 'cancel' && device === 'finger')
+      toolController.cancelGesture();
+    else toolController.finishGesture();
   }
 
   return {
@@ -76,20 +85,20 @@ export default function createPaperInput(editor, settings) {
 
     onPen(contact) {
       const {phase, pointerId, samples} = contact;
-      const isLifting = phase === 'up' || phase === 'cancel';
-      if (isLifting) fingersDown.delete(pointerId);
+      const hasEnded = phase === 'up' || phase === 'cancel';
+      if (hasEnded) fingerIds.delete(pointerId);
       // Android's gesture reports a rejected palm as an ordinary lift, which could pass for a tap.
       if (phase === 'cancel') recogniser.cancel();
-      if (phase === 'down') land(contact);
-      if (phase === 'hover') hand.hover(samples);
-      if (pointerId !== holder?.pointerId) return;
-      if (phase === 'move') hand.move(samples);
-      if (phase === 'correct') hand.correct(samples);
-      if (isLifting) lift(contact);
+      if (phase === 'down') handlePointerDown(contact);
+      if (phase === 'hover') toolController.updateHover(samples);
+      if (pointerId !== toolPointer?.pointerId) return;
+      if (phase === 'move') toolController.moveGesture(samples);
+      if (phase === 'correct') toolController.correctPressure(samples);
+      if (hasEnded) handleToolPointerEnd(contact);
     },
 
     onWheel({pivot, slide, zoom}) {
-      if (holder) return;
+      if (toolPointer) return;
       const move = compose(
         translate(slide.x, slide.y),
         scaleAbout(pivot, zoom),
@@ -97,7 +106,7 @@ export default function createPaperInput(editor, settings) {
       editor.disc.grip().move(move, pivot);
     },
 
-    // The paper is going away, perhaps from under the pen.
-    close: hand.finish,
+    // Keeps a stroke that is in progress when the paper unmounts.
+    close: toolController.finishGesture,
   };
 }

@@ -1,6 +1,6 @@
 import {celOf, celsOnFrame} from './cels';
 
-export const GHOST_TINTS = {
+const GHOST_TINTS = {
   redGreen: {before: '#e02d2d', after: '#0c9b48'},
   orangeBlue: {before: '#e66100', after: '#1a6fdf'},
 };
@@ -17,7 +17,11 @@ const getGhostCels = ({scene, ghosts, settings}) =>
     .reverse();
 
 // Returns four layers for any level count: below, ghosts, active level, above.
-export function getDeskLayers(desk, passingFrame, {wetInk, dirtyAreas}) {
+export default function getDeskLayers(
+  desk,
+  passingFrame,
+  {wetInk, dirtyAreas},
+) {
   const {scene, cell} = desk;
   const {order, opacity, visible} = scene.levels[cell.levelId];
   const cels = celsOnFrame(scene, passingFrame ?? cell.frame);
@@ -25,7 +29,7 @@ export function getDeskLayers(desk, passingFrame, {wetInk, dirtyAreas}) {
   const activeCels = cels.filter((cel) => getOrder(cel) === order);
   return [
     {cels: cels.filter((cel) => getOrder(cel) < order)},
-    {cels: passingFrame === null && visible ? getGhostCels(desk) : []},
+    {cels: visible ? getGhostCels(desk) : []},
     // Opacity is on the layer, not the cel, so that it also applies to `wetInk`.
     {
       cels: activeCels.map((cel) => ({...cel, opacity: 1})),

@@ -13,11 +13,18 @@ function diffCels(previous, next) {
   return [{...next, strokes: [...gone, ...added], isOnTop}];
 }
 
+const diffCelLists = (previous, next) =>
+  Array.from({length: Math.max(previous.length, next.length)}, (_, index) =>
+    diffCels(previous[index], next[index]),
+  ).flat();
+
 // Caches some cels on a transparent surface, and repaints only where they change.
 // `getSurface` is first called when there is ink to paint.
 export default function createRasterLayer({getSurface, painter, size, view}) {
   let surface = null;
   let current = {cels: [], dirtyAreas: []};
+  // The cels as last painted exactly. An eraser's preview is approximate outside its dirty areas.
+  let exactCels = [];
   let inkBounds = NOWHERE;
 
   const getPixelBounds = (cels) =>
@@ -46,10 +53,10 @@ export default function createRasterLayer({getSurface, painter, size, view}) {
   }
 
   function repaintChangedStrokes({cels}) {
-    const celCount = Math.max(current.cels.length, cels.length);
-    const changes = Array.from({length: celCount}, (_, index) =>
-      diffCels(current.cels[index], cels[index]),
-    ).flat();
+    const changes = [
+      ...diffCelLists(exactCels, current.cels),
+      ...diffCelLists(current.cels, cels),
+    ];
     const damage = getPixelBounds(changes);
     const isAppendOnly = changes.every(
       ({isOnTop, drawing, opacity}) =>
@@ -60,6 +67,7 @@ export default function createRasterLayer({getSurface, painter, size, view}) {
     } else {
       paintCels(cels, damage, {shouldClear: true});
     }
+    exactCels = cels;
     inkBounds = surface ? getPixelBounds(cels) : NOWHERE;
     return damage;
   }

@@ -6,6 +6,7 @@ import {FRAME_COUNT} from './limits';
 import {exposureIn, strokesOf} from './queries';
 import {byId, copyStrokes, makeDrawing} from './records';
 import Refusal from './refusal';
+import {requireReadableInk} from './unreadable-ink';
 
 export function checkFrameLimit(frame) {
   if (frame > FRAME_COUNT.max) {
@@ -131,6 +132,7 @@ export function addNextDrawing(scene, cell, step) {
 // length. On a held cell, it replaces the rest of the hold.
 export function duplicateDrawing(scene, cell) {
   const source = requireExposure(scene, cell);
+  requireReadableInk(scene, [source.drawingId]);
   const {drawingId, patch} = createDrawing(
     scene,
     scene.drawings[source.drawingId],

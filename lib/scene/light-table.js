@@ -2,7 +2,7 @@ import {indexFrom, lastFrameOf, sliceColumn} from './column';
 import {drawingIn} from './queries';
 
 // The exposures on each side of a cell, nearest first. Inside a loop they wrap round.
-export function exposuresAround(scene, {levelId, frame}, loop = null) {
+function exposuresAround(scene, {levelId, frame}, loop = null) {
   const isLooped = loop !== null && loop.from <= frame && frame <= loop.to;
   const {from, to} = isLooped ? loop : {from: 1, to: scene.project.frameCount};
   const column = sliceColumn(scene.columns[levelId], from, to);
@@ -25,7 +25,7 @@ function sideOf(column, frame, drawingId) {
 
 // The drawings that show through under a cell, nearest first, as {drawing, side, depth}.
 // `counts` says how many to each side. A drawing off its pegs always shows, to be traced.
-export function ghostsUnder(scene, cell, counts, loop) {
+export default function ghostsUnder(scene, cell, counts, loop) {
   const current = drawingIn(scene, cell);
   const around = exposuresAround(scene, cell, loop);
   const neighbours = ['before', 'after'].flatMap((side) =>

@@ -30,7 +30,7 @@ export function canPlaceBetween(scene, cell) {
   return new Set(inked).size === 2;
 }
 
-const centreOfInk = (scene, drawingId) =>
+const getInkCentre = (scene, drawingId) =>
   applyToPoint(
     pegMatrixOf(scene.drawings[drawingId]),
     centreOf(getStrokesBounds(scene.strokes[drawingId])),
@@ -45,7 +45,7 @@ export default function placeBetween(scene, cell) {
     throw new Refusal('Place between needs a drawing on each side.');
   }
   const [before, after] = extremes;
-  const centres = drawingIds.map((id) => centreOfInk(scene, id));
+  const centres = drawingIds.map((id) => getInkCentre(scene, id));
   const share = (cell.frame - before.frame) / (after.frame - before.frame);
   const target = pointBetween(...centres, share);
   return chainEdits(scene, [

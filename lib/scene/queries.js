@@ -22,13 +22,16 @@ export const drawingsOnFrame = (scene, frame) =>
   );
 
 // Cells past the end of a shortened scene are kept, but nothing shows them.
-export const columnInScene = (scene, levelId) =>
+const columnInScene = (scene, levelId) =>
   sliceColumn(scene.columns[levelId], 1, scene.project.frameCount);
 
 export function labelOf(scene, {levelId, number}) {
   const {name} = scene.levels[levelId];
   return /\d$/.test(name) ? `${name}-${number}` : `${name}${number}`;
 }
+
+export const getDrawingName = (scene, drawing) =>
+  `Drawing ${labelOf(scene, drawing)}`;
 
 export const countFramesOf = (scene, {id, levelId}) =>
   columnInScene(scene, levelId)

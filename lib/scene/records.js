@@ -63,8 +63,14 @@ export const withBounds = (stroke) => ({...stroke, bbox: inkBounds(stroke)});
 export const makeStroke = (fields) =>
   withBounds({offPeg: false, ...fields, id: nanoid()});
 
+// Ids with a shared prefix touch few pages of the index; random ids touch one each.
 export const copyStrokes = (strokes, drawingId) =>
-  strokes.map((stroke, order) => ({...stroke, id: nanoid(), drawingId, order}));
+  strokes.map((stroke, order) => ({
+    ...stroke,
+    id: `${drawingId}:${order}`,
+    drawingId,
+    order,
+  }));
 
 export const byId = (rows) =>
   Object.fromEntries(rows.map((row) => [row.id, row]));

@@ -16,7 +16,7 @@ export const offPegMatrixOf = (drawing) =>
 export const isOffPeg = (drawing, stroke) =>
   drawing.offPeg && (!drawing.offPart || stroke.offPeg);
 
-export const matrixOf = (drawing, stroke) =>
+const matrixOf = (drawing, stroke) =>
   isOffPeg(drawing, stroke) ? offPegMatrixOf(drawing) : pegMatrixOf(drawing);
 
 // New ink joins the part that is on the pegs.

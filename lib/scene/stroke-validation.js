@@ -6,6 +6,8 @@ import {
   TIME,
 } from '../ink/samples';
 
+export const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
+
 // Beyond any value that a tool produces, yet small enough that geometry stays finite.
 export const MAX_MAGNITUDE = 1e9;
 
@@ -37,7 +39,7 @@ export function areSamplesInRange(points) {
 const isBetween = (value, min, max) => value >= min && value <= max;
 
 export const isValidStroke = (stroke) =>
-  /^#[0-9a-f]{6}$/i.test(stroke.color) &&
+  HEX_COLOR_PATTERN.test(stroke.color) &&
   Object.hasOwn(pressureCurves, stroke.pressureCurve) &&
   isBetween(stroke.baseWidth, 0, MAX_MAGNITUDE) &&
   isBetween(stroke.opacity, 0, 1) &&

@@ -1,15 +1,18 @@
 import * as v from 'valibot';
 
-export const hexColor = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i));
+import {HEX_COLOR_PATTERN} from '../scene/stroke-validation';
+
+export const hexColor = v.pipe(v.string(), v.regex(HEX_COLOR_PATTERN));
 
 // Schemas for stored values. Each outputs `fallback` for invalid input.
 
-export const booleanOr = (fallback) => v.fallback(v.boolean(), fallback);
+export const createBooleanSchema = (fallback) =>
+  v.fallback(v.boolean(), fallback);
 
-export const hexColorOr = (fallback) => v.fallback(hexColor, fallback);
+export const createColorSchema = (fallback) => v.fallback(hexColor, fallback);
 
-export const optionOr = (options, fallback) =>
+export const createOptionSchema = (options, fallback) =>
   v.fallback(v.picklist(options), fallback);
 
-export const numberInRangeOr = ({min, max}, fallback) =>
+export const createRangeSchema = ({min, max}, fallback) =>
   v.fallback(v.pipe(v.number(), v.minValue(min), v.maxValue(max)), fallback);

@@ -4,11 +4,11 @@ import {createStore} from 'zustand';
 import {pressureCurves} from '../ink/samples';
 import {FRAME_RATES} from '../scene/limits';
 import {
-  booleanOr,
+  createBooleanSchema,
   hexColor,
-  hexColorOr,
-  numberInRangeOr,
-  optionOr,
+  createColorSchema,
+  createRangeSchema,
+  createOptionSchema,
 } from './schemas';
 
 const VERSION = 1;
@@ -29,30 +29,30 @@ export const GHOST_COUNTS = [0, 1, 2, 3];
 const FIRST_COLORS = ['#222222', '#247ba0', '#ff1654', '#2d907d', '#b8780c'];
 
 const entries = {
-  fingerDraws: booleanOr(true),
-  hasMetStylus: booleanOr(false),
-  hasDrawn: booleanOr(false),
-  leftHanded: booleanOr(false),
-  defaultFps: optionOr(FRAME_RATES, 24),
-  lightTable: booleanOr(true),
-  onionBefore: optionOr(GHOST_COUNTS, 1),
-  onionAfter: optionOr(GHOST_COUNTS, 1),
-  onionOpacity: numberInRangeOr(RANGES.onionOpacity, 0.35),
-  onionColors: optionOr(['redGreen', 'orangeBlue'], 'redGreen'),
-  flipThrough: optionOr(['keys', 'all'], 'all'),
-  drawingStep: optionOr([1, 2, 3], 2),
-  pressureCurve: optionOr(Object.keys(pressureCurves), 'linear'),
-  penSize: numberInRangeOr(RANGES.penSize, 6),
-  penColor: hexColorOr(FIRST_COLORS[0]),
+  fingerDraws: createBooleanSchema(true),
+  hasMetStylus: createBooleanSchema(false),
+  hasDrawn: createBooleanSchema(false),
+  leftHanded: createBooleanSchema(false),
+  defaultFps: createOptionSchema(FRAME_RATES, 24),
+  lightTable: createBooleanSchema(true),
+  onionBefore: createOptionSchema(GHOST_COUNTS, 1),
+  onionAfter: createOptionSchema(GHOST_COUNTS, 1),
+  onionOpacity: createRangeSchema(RANGES.onionOpacity, 0.35),
+  onionColors: createOptionSchema(['redGreen', 'orangeBlue'], 'redGreen'),
+  flipThrough: createOptionSchema(['keys', 'all'], 'all'),
+  drawingStep: createOptionSchema([1, 2, 3], 2),
+  pressureCurve: createOptionSchema(Object.keys(pressureCurves), 'linear'),
+  penSize: createRangeSchema(RANGES.penSize, 6),
+  penColor: createColorSchema(FIRST_COLORS[0]),
   latestColors: v.fallback(
     v.pipe(v.array(hexColor), v.length(5)),
     FIRST_COLORS,
   ),
-  penOpacity: numberInRangeOr(RANGES.penOpacity, 1),
-  smoothing: numberInRangeOr(RANGES.smoothing, 0.3),
-  gumSize: numberInRangeOr(RANGES.gumSize, 60),
-  gumStrength: numberInRangeOr(RANGES.gumStrength, 0.5),
-  hardEraserSize: numberInRangeOr(RANGES.hardEraserSize, 24),
+  penOpacity: createRangeSchema(RANGES.penOpacity, 1),
+  smoothing: createRangeSchema(RANGES.smoothing, 0.3),
+  gumSize: createRangeSchema(RANGES.gumSize, 60),
+  gumStrength: createRangeSchema(RANGES.gumStrength, 0.5),
+  hardEraserSize: createRangeSchema(RANGES.hardEraserSize, 24),
 };
 
 export const DEFAULT_SETTINGS = v.parse(v.object(entries), {});

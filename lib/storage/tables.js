@@ -2,15 +2,20 @@ import * as v from 'valibot';
 
 import {FRAME_COUNT, FRAME_RATES, PAPER_SIDE} from '../scene/limits';
 import {DEFAULT_PROJECT} from '../scene/records';
-import {hexColorOr, numberInRangeOr, optionOr} from './schemas';
+import {
+  createColorSchema,
+  createRangeSchema,
+  createOptionSchema,
+} from './schemas';
 
 // How each kind of record becomes a row and comes back.
 
-function defineTable(name, {columns, flags = [], flatten, restore}) {
-  const fields = ['id', ...columns, ...flags];
+// `keys` never change, and updating one makes SQLite scan its child tables.
+function defineTable(name, {keys, columns, flags = [], flatten, restore}) {
+  const fields = [...keys, ...columns, ...flags];
   const quoted = fields.map((field) => `[${field}]`);
   const updates = quoted
-    .slice(1)
+    .slice(keys.length)
     .map((field) => `${field} = excluded.${field}`);
   // INSERT OR REPLACE would delete the old row first, and its children with it.
   const upsert = `INSERT INTO ${name} (${quoted}) VALUES (${fields.map(() => '?')})
@@ -49,16 +54,17 @@ const timestampSchema = v.fallback(
 
 // An invalid value falls back to its default, so that the Library still renders.
 const projectSchema = v.looseObject({
-  width: numberInRangeOr(PAPER_SIDE, DEFAULT_PROJECT.width),
-  height: numberInRangeOr(PAPER_SIDE, DEFAULT_PROJECT.height),
-  fps: optionOr(FRAME_RATES, DEFAULT_PROJECT.fps),
-  frameCount: numberInRangeOr(FRAME_COUNT, DEFAULT_PROJECT.frameCount),
-  paperColor: hexColorOr(DEFAULT_PROJECT.paperColor),
+  width: createRangeSchema(PAPER_SIDE, DEFAULT_PROJECT.width),
+  height: createRangeSchema(PAPER_SIDE, DEFAULT_PROJECT.height),
+  fps: createOptionSchema(FRAME_RATES, DEFAULT_PROJECT.fps),
+  frameCount: createRangeSchema(FRAME_COUNT, DEFAULT_PROJECT.frameCount),
+  paperColor: createColorSchema(DEFAULT_PROJECT.paperColor),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 
 export const projects = defineTable('projects', {
+  keys: ['id'],
   columns: [
     'name',
     'width',
@@ -74,13 +80,14 @@ export const projects = defineTable('projects', {
 });
 
 export const levels = defineTable('levels', {
-  columns: ['projectId', 'name', 'order', 'opacity', 'nextDrawingNumber'],
+  keys: ['id', 'projectId'],
+  columns: ['name', 'order', 'opacity', 'nextDrawingNumber'],
   flags: ['visible', 'locked'],
 });
 
 export const drawings = defineTable('drawings', {
+  keys: ['id', 'levelId'],
   columns: [
-    'levelId',
     'number',
     'pegX',
     'pegY',
@@ -95,8 +102,8 @@ export const drawings = defineTable('drawings', {
 });
 
 export const strokes = defineTable('strokes', {
+  keys: ['id', 'drawingId'],
   columns: [
-    'drawingId',
     'order',
     'color',
     'baseWidth',

@@ -4,6 +4,8 @@ import {createMarks, passesOutside, pointsOfMarks} from '../ink/marks';
 import {makeStroke} from '../scene/records';
 import defineEraser from './eraser';
 
+const hasInk = (marks) => marks.some(({sample}) => sample.fade > 0);
+
 const crossesBounds = (marks, bounds) =>
   marks.some(
     (mark, index) => !passesOutside(mark, marks[index + 1] ?? mark, bounds),
@@ -42,7 +44,7 @@ function createStrokeEraser(original) {
         isNearPath && cutAlong(piece.marks, path, {radius, lineWidth});
       if (!markLists) return piece;
       hasChanged = true;
-      return markLists.map(createPiece);
+      return markLists.filter(hasInk).map(createPiece);
     });
     return hasChanged ? getResult() : null;
   }

@@ -10,7 +10,7 @@ const MARGIN = 12;
 const TURN_HANDLE_STALK = 32;
 
 // The dashed outline round what is off peg, and its handles, on the paper.
-export default function pegFrameOf({scene, zoom}, drawing) {
+export default function getPegFrame({scene, zoom}, drawing) {
   const loose = (scene.strokes[drawing.id] ?? []).filter((stroke) =>
     isOffPeg(drawing, stroke),
   );

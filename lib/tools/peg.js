@@ -11,7 +11,7 @@ import {
 import {PEG_SCALE} from '../scene/limits';
 import {shiftDrawing, takeStrokesOffPeg} from '../scene/pegging';
 import {requireInk} from '../scene/queries';
-import pegFrameOf from './peg-frame';
+import getPegFrame from './peg-frame';
 import {drawingAt, strokesInLasso} from './picking';
 
 // In points on the screen.
@@ -49,7 +49,7 @@ function drag(desk, drawing, moveTo) {
 
 function dragHandle(desk, start) {
   const {held, zoom} = desk;
-  const frame = held && pegFrameOf(desk, held);
+  const frame = held && getPegFrame(desk, held);
   if (!frame) return null;
   const {centre, corners, turnHandle} = frame;
   // On a small outline the handles leave its middle free, to move it by.
@@ -67,7 +67,7 @@ function dragHandle(desk, start) {
 }
 
 function isInsideFrame(desk, drawing, point) {
-  const frame = pegFrameOf(desk, drawing);
+  const frame = getPegFrame(desk, drawing);
   return frame !== null && isInsideLoop(point, frame.corners);
 }
 
@@ -141,7 +141,7 @@ function begin(desk, start) {
 export function gripLooseDrawing(desk, fingers) {
   const drawing = looseDrawingUnder(desk, fingers);
   if (!drawing) return null;
-  const {centre} = pegFrameOf(desk, drawing);
+  const {centre} = getPegFrame(desk, drawing);
   return carry(desk, drawing, (move) => {
     const excess = scaleOf(move) / allowedScale(drawing, scaleOf(move));
     return compose(scaleAbout(applyToPoint(move, centre), 1 / excess), move);

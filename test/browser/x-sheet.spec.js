@@ -6,7 +6,7 @@ import {columnText, sceneWith} from '../support/scenes';
 import {
   createSceneWithLevels,
   editCell,
-  withFrameCount,
+  setFrameCount,
 } from '../support/sheet-edits';
 import {between, expect, test as base} from './support';
 import {chooseSceneFile} from './support/scene-files';
@@ -214,7 +214,7 @@ test.describe('hold handle', () => {
     sheet,
     openScene,
   }) => {
-    await openScene(withFrameCount(sceneWith('1'), 36));
+    await openScene(setFrameCount(sceneWith('1'), 36));
     const edge = await sheet.getEdgePoint(1);
     const bottom = {x: edge.x, y: 1020};
     await app.pen.down(edge);
@@ -395,7 +395,7 @@ test.describe('scrolling', () => {
     sheet,
     openScene,
   }) => {
-    await openScene(withFrameCount(createSceneWithLevels(250), 10000));
+    await openScene(setFrameCount(createSceneWithLevels(250), 10000));
     await app.press('Frame options');
     await app.type('From frame', '10,000');
     await app.press('Go to frame 10000', 'menuitem');

@@ -1,3 +1,4 @@
+import {duplicateDrawing} from '../../lib/scene/exposing';
 import {addStroke} from '../../lib/scene/inking';
 import {drawingIn} from '../../lib/scene/queries';
 import {StorageCorrupt} from '../../lib/services/errors';
@@ -139,6 +140,12 @@ describe('a drawing that fails to load', () => {
   it('refuses edits', async () => {
     await fixture.drawStrokes(1);
     expect(getNotice()).toMatch('cannot be changed');
+    expect(editor.store.getState().isSaved).toBe(true);
+  });
+
+  it('cannot be duplicated as a blank drawing', async () => {
+    await editor.edit('duplicate drawing', duplicateDrawing);
+    expect(getNotice()).toMatch('cannot be changed or copied');
     expect(editor.store.getState().isSaved).toBe(true);
   });
 

@@ -2,8 +2,10 @@ import {applyToPoint} from 'transformation-matrix';
 
 import {rotationOf, scaleOf} from '../../lib/ink/placement';
 import {PRESSURE} from '../../lib/ink/samples';
+import {requireInk} from '../../lib/scene/queries';
 import createEditorDriver from '../support/editor-driver';
 import {createLinePath, readChannel} from '../support/samples';
+import {cellAt, sceneWith} from '../support/scenes';
 
 jest.useFakeTimers();
 
@@ -179,6 +181,38 @@ describe.each([true, false])('a palm, with fingerDraws %s,', (fingerDraws) => {
   });
 });
 
+describe('while an edit waits for strokes to load', () => {
+  let queueEdit;
+
+  beforeEach(async () => {
+    const scene = sceneWith('1', '1');
+    const [firstId, unloadedId] = Object.keys(scene.drawings);
+    driver = await createEditorDriver({
+      scene: {...scene, strokes: {[firstId]: []}},
+    });
+    driver.editor.goTo(cellAt(scene, 1));
+    drawStrokes(1);
+    queueEdit = () =>
+      driver.editor.edit('load', (current) =>
+        requireInk(current, [unloadedId]),
+      );
+  });
+
+  test.each(['gum', 'hardEraser', 'peg'])('the %s does not start', (tool) => {
+    queueEdit();
+    driver.editor.pickTool(tool);
+    driver.pressPointer('pen', [25, 0]);
+    expect(driver.editor.draft.getState()).toEqual({});
+  });
+
+  test('a pen stroke is kept', async () => {
+    queueEdit();
+    drawStrokes(1);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(driver.getStrokes()).toHaveLength(2);
+  });
+});
+
 describe('the pen', () => {
   test('keeps its stroke when the system cancels the contact', () => {
     const pen = driver.pressPointer('pen', [10, 10]);
@@ -227,6 +261,38 @@ describe('the pen', () => {
     runCommand(driver.editor);
     pen.release();
     expect(driver.getStrokes()).toHaveLength(2);
+  });
+
+  test.each([
+    ['mirror', ({disc}) => disc.mirror()],
+    ['a resize', ({disc}) => disc.setRoom({width: 1, height: 1}, [0, 0, 9, 9])],
+  ])('is not displaced by %s while it is down', (_, changeView) => {
+    const pen = driver.pressPointer('pen', [100, 100]);
+    changeView(driver.editor);
+    pen.move([120, 100]);
+    pen.release();
+    expect(readChannel(driver.getStrokes()[0], X)).toEqual([100, 120]);
+  });
+
+  test('blocks a flip while it is down', () => {
+    driver.pressPointer('pen', [100, 100]);
+    driver.editor.flipTo(2);
+    expect(driver.getState().passingFrame).toBeNull();
+  });
+
+  test('ends a flip and draws on the working frame', () => {
+    driver.editor.flipTo(2);
+    drawStrokes(1);
+    expect(driver.getState().passingFrame).toBeNull();
+    expect(driver.getStrokes()).toHaveLength(1);
+  });
+
+  test('does not erase the working drawing during a flip', () => {
+    drawStrokes(1);
+    const strokes = driver.getStrokes();
+    driver.editor.flipTo(2);
+    driver.applyTool('hardEraser', [[25, 0]]);
+    expect(driver.getStrokes()).toBe(strokes);
   });
 
   test('applies the gum with its eraser end', () => {

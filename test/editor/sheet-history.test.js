@@ -16,7 +16,7 @@ import {
   sceneWith,
   straightLine,
 } from '../support/scenes';
-import {editCell, withFrameCount} from '../support/sheet-edits';
+import {editCell, setFrameCount} from '../support/sheet-edits';
 import openSqlite from '../support/sqlite';
 
 const RUN_OPTIONS = {seed: 4, numRuns: 40};
@@ -119,7 +119,7 @@ const omitUpdatedAt = (scene) => ({
 
 describe('after random edits', () => {
   const initialScene = editCell(
-    withFrameCount(sceneWith('3* 3 1 . 2 2 1*', '1 1 1 1'), 8),
+    setFrameCount(sceneWith('3* 3 1 . 2 2 1*', '1 1 1 1'), 8),
     addStroke,
     1,
     LINE,
@@ -181,7 +181,7 @@ describe('after random edits', () => {
 });
 
 test('undoing a retiming restores the pushed cells, the key and frameCount', async () => {
-  const scene = withFrameCount(sceneWith('1 1 2* 2 3 3'), 6);
+  const scene = setFrameCount(sceneWith('1 1 2* 2 3 3'), 6);
   const {editor} = await openEditor(scene);
   await editor.edit('hold', (current, cell) =>
     retiming.resizeHold(current, cell, 2),

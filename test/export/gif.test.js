@@ -15,8 +15,8 @@ import {
   LINE_CENTER,
   listNumbers,
   readMarkers,
-  withLines,
-  withProject,
+  addLines,
+  setProjectFields,
 } from '../support/exports';
 import {straightLine} from '../support/scenes';
 
@@ -27,7 +27,7 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number);
 
 // Resolves the largest channel difference between a frame's GIF and its PNG.
 async function measureColorError(lines) {
-  const scene = withLines(createMarkerScene('1'), () => lines);
+  const scene = addLines(createMarkerScene('1'), () => lines);
   const {frames} = await exportGif(scene);
   const [expected] = decodePngSequence(await exportToBuffer(scene));
   return getMaxDifference(frames[0].data, expected.data);
@@ -55,12 +55,14 @@ test.each([
   [30, 167],
 ])('50 frames at %i fps last %i centiseconds', async (fps, expected) => {
   const scene = createMarkerScene(Array(26).fill('1 2').join(' '));
-  const {delays} = await exportGif(withProject(scene, {fps}), {fromFrame: 3});
+  const {delays} = await exportGif(setProjectFields(scene, {fps}), {
+    fromFrame: 3,
+  });
   expect(sum(delays)).toBe(expected);
 });
 
 test('a hold longer than the largest GIF delay keeps its duration', async () => {
-  const scene = withProject(createMarkerScene('.'), {
+  const scene = setProjectFields(createMarkerScene('.'), {
     fps: 12,
     frameCount: 10000,
   });
@@ -68,14 +70,14 @@ test('a hold longer than the largest GIF delay keeps its duration', async () => 
 });
 
 test('an exposure that changes no pixel keeps its duration', async () => {
-  const scene = withLines(createMarkerScene('1 2 3'), () => []);
+  const scene = addLines(createMarkerScene('1 2 3'), () => []);
   expect((await exportGif(scene)).delays).toEqual([4, 4, 5]);
 });
 
 test.each([false, true])(
   'the paper colour is exact when the transparent option is %s',
   async (transparent) => {
-    const scene = withProject(createLineScene(), {paperColor: '#fdf6e3'});
+    const scene = setProjectFields(createLineScene(), {paperColor: '#fdf6e3'});
     const {frames} = await exportGif(scene, {transparent});
     expect(getPixel(frames[0], 0, 0)).toEqual([253, 246, 227, 255]);
   },

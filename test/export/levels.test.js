@@ -5,7 +5,7 @@ import {
   exportToBuffer,
   LINE_CENTER,
   readMarkers,
-  withLevel,
+  setLevelFields,
 } from '../support/exports';
 
 const exportEntries = async (scene, options) =>
@@ -21,7 +21,7 @@ const createChange = (frame, value, fields) => ({
 
 const createClashingScene = () =>
   ['a.b', 'A/B', 'a_b'].reduce(
-    (scene, name, index) => withLevel(scene, index, {name}),
+    (scene, name, index) => setLevelFields(scene, index, {name}),
     createMarkerScene('1', '1', '1'),
   );
 
@@ -50,7 +50,7 @@ test('the background is transparent whatever the option', async () => {
 });
 
 test('level opacity is not applied', async () => {
-  const scene = withLevel(createLineScene(), 0, {opacity: 0.4});
+  const scene = setLevelFields(createLineScene(), 0, {opacity: 0.4});
   const image = decodePng((await exportEntries(scene))['A/A_0001.png']);
   expect(getPixel(image, ...LINE_CENTER)[3]).toBe(255);
 });

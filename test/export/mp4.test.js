@@ -4,8 +4,8 @@ import {
   createMarkerScene,
   exportToBuffer,
   runTestExport,
-  withLines,
-  withProject,
+  addLines,
+  setProjectFields,
 } from '../support/exports';
 import {straightLine} from '../support/scenes';
 
@@ -22,7 +22,7 @@ async function captureImage(scene, options) {
 }
 
 test('the encoder receives each hold once, with its length', async () => {
-  const scene = withProject(createMarkerScene('1 1 1 2 . .'), {fps: 25});
+  const scene = setProjectFields(createMarkerScene('1 1 1 2 . .'), {fps: 25});
   expect(JSON.parse(await exportToBuffer(scene, {format: 'mp4'}))).toEqual({
     width: 160,
     height: 64,
@@ -33,8 +33,8 @@ test('the encoder receives each hold once, with its length', async () => {
 });
 
 test('ink that overhangs the paper stays out of the padding', async () => {
-  const scene = withLines(
-    withProject(createMarkerScene('1'), {width: 101}),
+  const scene = addLines(
+    setProjectFields(createMarkerScene('1'), {width: 101}),
     () => [straightLine([50, 32], [150, 32])],
   );
   const image = await captureImage(scene);

@@ -8,8 +8,8 @@ import {
   createMarkerScene,
   exportToBuffer,
   listNumbers,
-  withLines,
-  withProject,
+  addLines,
+  setProjectFields,
 } from '../support/exports';
 import {lineThrough, samplesAlong} from '../support/scenes';
 
@@ -24,10 +24,12 @@ const createCircle = (x, y, radius) =>
 
 function createCircleScene(circleCount) {
   const scene = createMarkerScene('1 1 2 2 3 3');
-  return withLines(withProject(scene, {width: 640, height: 360}), ({number}) =>
-    listNumbers(circleCount).map((index) =>
-      createCircle(60 + index * 15 + number * 23, 180, 30 + index * 4),
-    ),
+  return addLines(
+    setProjectFields(scene, {width: 640, height: 360}),
+    ({number}) =>
+      listNumbers(circleCount).map((index) =>
+        createCircle(60 + index * 15 + number * 23, 180, 30 + index * 4),
+      ),
   );
 }
 

@@ -15,9 +15,9 @@ import {
   LINE_CENTER,
   listNumbers,
   readMarkers,
-  withLevel,
-  withLines,
-  withProject,
+  setLevelFields,
+  addLines,
+  setProjectFields,
 } from '../support/exports';
 import {lineThrough} from '../support/scenes';
 
@@ -54,7 +54,7 @@ test.each([false, true])(
 );
 
 test('a frame has the same pixels in a sequence as alone', async () => {
-  const scene = withLines(
+  const scene = addLines(
     createMarkerScene('1 1 1 1', '1 2 3 4'),
     ({number}) => [
       lineThrough([[40 + number * 5, 30]], {baseWidth: 30, opacity: 0.5}),
@@ -77,7 +77,7 @@ test.each([
 ])(
   'frames %i to %i have names that sort',
   async (fromFrame, toFrame, names) => {
-    const scene = withProject(createMarkerScene('1'), {frameCount: 10000});
+    const scene = setProjectFields(createMarkerScene('1'), {frameCount: 10000});
     expect(await exportNames(scene, {fromFrame, toFrame})).toEqual(names);
   },
 );
@@ -86,7 +86,7 @@ test.each([
   ['../a/b: c?', '_a_b_ c__0001.png'],
   ['走る 🐎', '走る 🐎_0001.png'],
 ])('the scene name "%s" gives the entry %s', async (name, expected) => {
-  const scene = withProject(createMarkerScene('1'), {name});
+  const scene = setProjectFields(createMarkerScene('1'), {name});
   expect(await exportNames(scene)).toEqual([expected]);
 });
 
@@ -96,7 +96,7 @@ test.each([
 ])(
   'when transparent is %s the background is %j',
   async (transparent, color) => {
-    const scene = withProject(createLineScene(), {paperColor: '#fdf6e3'});
+    const scene = setProjectFields(createLineScene(), {paperColor: '#fdf6e3'});
     const [frame] = await exportFrames(scene, {transparent});
     expect(getPixel(frame, 0, 0)).toEqual(color);
   },
@@ -109,7 +109,7 @@ test('a translucent line has straight alpha', async () => {
 });
 
 test('a tap of size 10 at half pressure is a dot 5 wide', async () => {
-  const scene = withLines(createMarkerScene('1'), () => [
+  const scene = addLines(createMarkerScene('1'), () => [
     lineThrough([[80, 32, 0.5]]),
   ]);
   const [{data}] = await exportFrames(scene, {transparent: true});
@@ -120,12 +120,12 @@ test('a tap of size 10 at half pressure is a dot 5 wide', async () => {
 });
 
 test('a hidden level is left out', async () => {
-  const scene = withLevel(createMarkerScene('1 2'), 0, {visible: false});
+  const scene = setLevelFields(createMarkerScene('1 2'), 0, {visible: false});
   expect(readMarkers(await exportFrames(scene))).toBe('. .');
 });
 
 test('level opacity is applied', async () => {
-  const scene = withLevel(createLineScene(), 0, {opacity: 0.4});
+  const scene = setLevelFields(createLineScene(), 0, {opacity: 0.4});
   const [frame] = await exportFrames(scene, {transparent: true});
   expect(getPixel(frame, ...LINE_CENTER)[3]).toBe(102);
 });

@@ -16,8 +16,8 @@ import {
   createExportServices,
   createMarkerScene,
   readMarkers,
-  withLevel,
-  withProject,
+  setLevelFields,
+  setProjectFields,
 } from '../support/exports';
 import {saveWhole} from '../support/scenes';
 
@@ -112,7 +112,7 @@ describe('options', () => {
   });
 
   test('a capped size is explained', async () => {
-    await renderScreen(withProject(createMarkerScene('1'), {width: 4096}));
+    await renderScreen(setProjectFields(createMarkerScene('1'), {width: 4096}));
     await typeText('Scale', '400');
     expect(screen.getByText(/^Lowered to 200%/)).toBeVisible();
   });
@@ -256,7 +256,7 @@ describe('the off-peg warning', () => {
   });
 
   test('names a locked level', async () => {
-    await openWarning(withLevel(createOffPegScene(), 1, {locked: true}));
+    await openWarning(setLevelFields(createOffPegScene(), 1, {locked: true}));
     expect(screen.getByText(/^Level B is locked/)).toBeOnTheScreen();
   });
 
@@ -270,7 +270,7 @@ describe('the off-peg warning', () => {
   });
 
   test('"Return all and export" leaves a locked level off peg', async () => {
-    await openWarning(withLevel(createOffPegScene(), 1, {locked: true}));
+    await openWarning(setLevelFields(createOffPegScene(), 1, {locked: true}));
     await pressControl('Return all and export');
     expect(readSentMarkers(1)).toBe('5');
   });

@@ -83,6 +83,27 @@ describe.each(['gum', 'hardEraser'])('%s', (tool) => {
   });
 });
 
+test('a cut that reshapes a smoothed stroke leaves no stale pixels', async () => {
+  const driver = await createEditorDriver({smoothing: 1, penSize: 3});
+  const wave = Array.from({length: 90}, (_, index) => [
+    20 + 4 * index,
+    200 + 14 * Math.sin(index / 2),
+  ]);
+  driver.applyTool('pen', createLinePath([20, 60], [380, 60]));
+  driver.applyTool('pen', wave);
+  const incremental = attachPresenter(driver, 400);
+  dragTool(
+    driver,
+    'hardEraser',
+    createLinePath([200, 40], [200, 260]),
+  ).release();
+  renderNextFrame();
+  const full = attachPresenter(driver, 400);
+  expect(countDifferences(incremental, full)).toBe(0);
+  incremental.dispose();
+  full.dispose();
+});
+
 test('incremental rendering equals a full render after any actions', async () => {
   const pointArbitrary = fc.tuple(fc.nat(80), fc.nat(80));
   const actionArbitrary = fc.record({

@@ -11,7 +11,7 @@ import InkNotLoaded from '../../lib/scene/ink-not-loaded';
 import {addStroke} from '../../lib/scene/inking';
 import {drawingIn} from '../../lib/scene/queries';
 import {cellAt, columnText, sceneWith, straightLine} from '../support/scenes';
-import {editCell, withFrameCount} from '../support/sheet-edits';
+import {editCell, setFrameCount} from '../support/sheet-edits';
 
 const LINE = straightLine([0, 0], [100, 0]);
 
@@ -38,7 +38,7 @@ describe('setHold', () => {
   });
 
   test('grows the scene to fit pushed exposures', () => {
-    const scene = withFrameCount(sceneWith('1 2 3'), 3);
+    const scene = setFrameCount(sceneWith('1 2 3'), 3);
     expect(editCell(scene, setHold, 1, 3).project.frameCount).toBe(5);
   });
 
@@ -167,6 +167,6 @@ test.each([
   ['addDrawing', addDrawing],
   ['duplicateDrawing', duplicateDrawing],
 ])('%s inside a hold that passes the end keeps frameCount', (_, makePatch) => {
-  const scene = withFrameCount(sceneWith('1 1 1 1 1'), 3);
+  const scene = setFrameCount(sceneWith('1 1 1 1 1'), 3);
   expect(editCell(scene, makePatch, 2).project.frameCount).toBe(3);
 });

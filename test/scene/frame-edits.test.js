@@ -6,7 +6,7 @@ import {
   editCell,
   editLevel,
   editScene,
-  withFrameCount,
+  setFrameCount,
 } from '../support/sheet-edits';
 
 const RANGE = {from: 2, to: 3};
@@ -66,11 +66,11 @@ test('deleting every frame leaves one frame', () => {
 });
 
 test('insertFrames is refused if frameCount would pass 10,000', () => {
-  const scene = withFrameCount(sceneWith('1'), 9999);
+  const scene = setFrameCount(sceneWith('1'), 9999);
   expect(() => insertFrames(scene, RANGE)).toThrow(LIMIT_MESSAGE);
 });
 
 test('insertFrames is refused if a cell past the end would pass 10,000', () => {
-  const scene = withFrameCount(editCell(sceneWith('1'), setHold, 1, 10000), 48);
+  const scene = setFrameCount(editCell(sceneWith('1'), setHold, 1, 10000), 48);
   expect(() => insertFrames(scene, RANGE)).toThrow(LIMIT_MESSAGE);
 });

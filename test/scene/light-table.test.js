@@ -1,4 +1,4 @@
-import {ghostsUnder} from '../../lib/scene/light-table';
+import ghostsUnder from '../../lib/scene/light-table';
 import {shiftDrawing} from '../../lib/scene/pegging';
 import {drawingIn} from '../../lib/scene/queries';
 import {cellAt, edited, sceneWith} from '../support/scenes';

@@ -13,7 +13,7 @@ import {
 import placeBetween, {canPlaceBetween} from '../../lib/scene/place-between';
 import {drawingIn} from '../../lib/scene/queries';
 import {pegMatrixOf} from '../../lib/scene/registration';
-import {assertProperty, decimalArbitrary} from '../support/arbitraries';
+import {assertProperty, createDecimalArbitrary} from '../support/arbitraries';
 import {countDifferences, renderCels} from '../support/bitmaps';
 import {createCirclePath} from '../support/samples';
 import {
@@ -34,10 +34,10 @@ const getDrawing = (scene, frame) => drawingIn(scene, cellAt(scene, frame));
 describe('repeg', () => {
   const matrixArbitrary = fc
     .record({
-      x: decimalArbitrary(-15, 15),
-      y: decimalArbitrary(-15, 15),
-      angle: decimalArbitrary(-3, 3),
-      factor: decimalArbitrary(0.75, 1.25),
+      x: createDecimalArbitrary(-15, 15),
+      y: createDecimalArbitrary(-15, 15),
+      angle: createDecimalArbitrary(-3, 3),
+      factor: createDecimalArbitrary(0.75, 1.25),
     })
     .map(({x, y, angle, factor}) =>
       compose(

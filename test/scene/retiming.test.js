@@ -8,7 +8,7 @@ import {
   setRangeStep,
 } from '../../lib/scene/retiming';
 import {cellAt, columnText, sceneWith} from '../support/scenes';
-import {editCell, editLevel, withFrameCount} from '../support/sheet-edits';
+import {editCell, editLevel, setFrameCount} from '../support/sheet-edits';
 
 describe('resizeHold', () => {
   test('keeps at least one frame', () => {
@@ -23,7 +23,7 @@ describe('resizeHold', () => {
   });
 
   test('measures from the last visible frame of a shortened scene', () => {
-    const scene = withFrameCount(sceneWith('1 1 1 1 1 1'), 3);
+    const scene = setFrameCount(sceneWith('1 1 1 1 1 1'), 3);
     expect(editCell(scene, resizeHold, 1, 1).project.frameCount).toBe(4);
   });
 });
@@ -59,7 +59,7 @@ test.each([
   ],
   ['closeGap removes leading blanks', closeGap, '. . 1', 1, '1'],
 ])('%s', (_, makePatch, column, frame, expected) => {
-  const scene = withFrameCount(sceneWith(column), 6);
+  const scene = setFrameCount(sceneWith(column), 6);
   expect(columnText(editCell(scene, makePatch, frame))).toBe(expected);
 });
 

@@ -20,7 +20,7 @@ import {
   setRangeStep,
 } from '../../lib/scene/retiming';
 import {cellAt, columnText, sceneWith} from '../support/scenes';
-import {editScene, withFrameCount} from '../support/sheet-edits';
+import {editScene, setFrameCount} from '../support/sheet-edits';
 import * as model from '../support/sheet-model';
 
 const RUN_OPTIONS = {seed: 4, numRuns: 300};
@@ -42,7 +42,7 @@ const inputArbitrary = fc
   .map(([cells, startSeed, lengthSeed, count]) => {
     const index = startSeed % cells.length;
     const end = index + 1 + (lengthSeed % Math.min(cells.length - index, 6));
-    const scene = withFrameCount(sceneWith(cells.join(' ')), cells.length);
+    const scene = setFrameCount(sceneWith(cells.join(' ')), cells.length);
     const cell = cellAt(scene, index + 1);
     return {
       cells,

@@ -10,7 +10,7 @@ import {
   typeText,
 } from '../support/render-with-editor';
 import {cellAt, columnText, sceneWith, straightLine} from '../support/scenes';
-import {createSceneWithLevels, withFrameCount} from '../support/sheet-edits';
+import {createSceneWithLevels, setFrameCount} from '../support/sheet-edits';
 
 const VIEWPORT = {width: 216, height: 320};
 
@@ -58,7 +58,7 @@ async function getRenderedCellNames(action) {
 
 describe('rendering', () => {
   test('mounts only the cells near the scroll offset', async () => {
-    await renderSheet(withFrameCount(createSceneWithLevels(250), 10000));
+    await renderSheet(setFrameCount(createSceneWithLevels(250), 10000));
     const contentOffset = {x: 25 * 72, y: 4999 * 32};
     for (const scrollView of getScrollViews()) {
       fireEvent.scroll(scrollView, {nativeEvent: {contentOffset}});
@@ -107,7 +107,7 @@ describe('cell menu', () => {
     ['Close gap', 4, '1* 1 1 2 2'],
   ])('%s at frame %i gives "%s"', async (name, frame, expected) => {
     const {getScene} = await renderSheet(
-      withFrameCount(sceneWith('1* 1 1 . 2 2'), 8),
+      setFrameCount(sceneWith('1* 1 1 . 2 2'), 8),
     );
     pressCellMenuItem(name, frame);
     expect(columnText(getScene())).toBe(expected);

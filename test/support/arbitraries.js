@@ -4,17 +4,20 @@ import {clamp} from '../../lib/ink/measure';
 import {packSamples} from '../../lib/ink/samples';
 import {PEN} from './scenes';
 
-export const decimalArbitrary = (min, max) =>
+export const createDecimalArbitrary = (min, max) =>
   fc.integer({min: min * 100, max: max * 100}).map((value) => value / 100);
 
 const stepArbitrary = fc.record({
-  turn: fc.oneof(decimalArbitrary(-0.3, 0.3), decimalArbitrary(-3, 3)),
+  turn: fc.oneof(
+    createDecimalArbitrary(-0.3, 0.3),
+    createDecimalArbitrary(-3, 3),
+  ),
   length: fc.oneof(
     fc.constant(0),
-    decimalArbitrary(0, 3),
-    decimalArbitrary(0, 25),
+    createDecimalArbitrary(0, 3),
+    createDecimalArbitrary(0, 25),
   ),
-  pressure: decimalArbitrary(0, 1),
+  pressure: createDecimalArbitrary(0, 1),
   duration: fc.constantFrom(0, 2, 4, 17, 300),
 });
 
@@ -33,7 +36,7 @@ function integrateSteps(steps) {
 export const strokeArbitrary = fc
   .record({
     steps: fc.array(stepArbitrary, {minLength: 1, maxLength: 80, size: 'max'}),
-    baseWidth: decimalArbitrary(0.5, 40),
+    baseWidth: createDecimalArbitrary(0.5, 40),
     smoothing: fc.constantFrom(0, 0.3, 1),
     pressureCurve: fc.constantFrom('soft', 'linear', 'firm'),
   })
@@ -44,7 +47,10 @@ export const strokeArbitrary = fc
   }));
 
 export const pathArbitrary = fc.array(
-  fc.record({x: decimalArbitrary(30, 170), y: decimalArbitrary(30, 170)}),
+  fc.record({
+    x: createDecimalArbitrary(30, 170),
+    y: createDecimalArbitrary(30, 170),
+  }),
   {minLength: 2, maxLength: 6},
 );
 

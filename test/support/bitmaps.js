@@ -6,7 +6,7 @@ import {makeDrawing, makeStroke} from '../../lib/scene/records';
 
 const ANTI_ALIASING_TOLERANCE = 96;
 
-export function readBitmap(surface) {
+function readBitmap(surface) {
   const pixels = surface.pixels().slice();
   const width = surface.width();
   const height = surface.height();

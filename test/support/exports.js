@@ -16,16 +16,16 @@ const PAPER = {width: 160, height: 64};
 export const listNumbers = (count) =>
   Array.from({length: count}, (_, index) => index + 1);
 
-export const withProject = (scene, fields) =>
+export const setProjectFields = (scene, fields) =>
   applyPatch(scene, {project: {...scene.project, ...fields}});
 
-export const withLevel = (scene, levelIndex, fields) =>
+export const setLevelFields = (scene, levelIndex, fields) =>
   applyPatch(scene, {
     levels: byId([{...levelsInOrder(scene)[levelIndex], ...fields}]),
   });
 
 // Sets every drawing's strokes to the lines that `getLines(drawing)` returns.
-export function withLines(scene, getLines) {
+export function addLines(scene, getLines) {
   const strokes = Object.values(scene.drawings).map((drawing) => [
     drawing.id,
     getLines(drawing).map((line, order) =>
@@ -44,8 +44,8 @@ const getMarkerPosition = (number, levelIndex) => [
 // by its number and level, so readMarkers can identify it in an image.
 export function createMarkerScene(...columns) {
   const frameCount = Math.max(...columns.map((text) => text.split(' ').length));
-  const scene = withProject(sceneWith(...columns), {...PAPER, frameCount});
-  return withLines(scene, ({number, levelId}) => {
+  const scene = setProjectFields(sceneWith(...columns), {...PAPER, frameCount});
+  return addLines(scene, ({number, levelId}) => {
     const [x, y] = getMarkerPosition(number, scene.levels[levelId].order);
     return [straightLine([x, y - 3], [x, y + 3], {baseWidth: 6})];
   });
@@ -69,7 +69,7 @@ export function readMarkers(images, levelIndex = 0) {
 export const LINE_CENTER = [80, 32];
 
 export const createLineScene = (brush) =>
-  withLines(createMarkerScene('1'), () => [
+  addLines(createMarkerScene('1'), () => [
     straightLine([20, 32], [140, 32], {baseWidth: 20, ...brush}),
   ]);
 

@@ -15,7 +15,7 @@ export const editCell = (scene, makePatch, frame, ...args) =>
 export const editLevel = (scene, makePatch, ...args) =>
   editScene(scene, makePatch, cellAt(scene, 1).levelId, ...args);
 
-export const withFrameCount = (scene, frameCount) =>
+export const setFrameCount = (scene, frameCount) =>
   applyPatch(scene, {project: {...scene.project, frameCount}});
 
 export function createSceneWithLevels(levelCount) {

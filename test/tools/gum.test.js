@@ -4,7 +4,7 @@ import createRubbedLine from '../../lib/ink/rubbed-line';
 import {FADE, SAMPLE_SIZE} from '../../lib/ink/samples';
 import {
   assertProperty,
-  decimalArbitrary,
+  createDecimalArbitrary,
   pathArbitrary,
   strokeArbitrary,
 } from '../support/arbitraries';
@@ -109,8 +109,8 @@ test('a stroke is removed when all of its samples reach fade 0', async () => {
 });
 
 test('fade only decreases, and stays within [0, 1]', () => {
-  const radiusArbitrary = decimalArbitrary(5, 80);
-  const strengthArbitrary = decimalArbitrary(0.05, 1);
+  const radiusArbitrary = createDecimalArbitrary(5, 80);
+  const strengthArbitrary = createDecimalArbitrary(0.05, 1);
   assertProperty(
     [strokeArbitrary, pathArbitrary, radiusArbitrary, strengthArbitrary],
     (stroke, path, radius, strength) => {

@@ -5,7 +5,7 @@ import {createMarks} from '../../lib/ink/marks';
 import {distanceToSegment} from '../../lib/ink/measure';
 import {
   assertProperty,
-  decimalArbitrary,
+  createDecimalArbitrary,
   pathArbitrary,
   strokeArbitrary,
 } from '../support/arbitraries';
@@ -38,6 +38,14 @@ test('a fully covered stroke is removed', async () => {
   expect(driver.getStrokes()).toEqual([]);
 });
 
+test('a piece whose fade is 0 throughout is removed', async () => {
+  const driver = await createEditorDriver({gumStrength: 1});
+  driver.applyTool('pen', createLinePath([100, 100], [500, 100]));
+  driver.applyTool('gum', createLinePath([50, 100], [300, 100]));
+  driver.applyTool('hardEraser', createLinePath([250, 100], [550, 100]));
+  expect(driver.getStrokes()).toEqual([]);
+});
+
 test('pieces keep the stacking order of their stroke', async () => {
   const driver = await createEditorDriver();
   driver.applyTool('pen', createLinePath([20, 100], [180, 100]));
@@ -64,7 +72,7 @@ test('the rest of a cut curve does not move', async () => {
 
 test('no ink remains under the path', () => {
   assertProperty(
-    [strokeArbitrary, pathArbitrary, decimalArbitrary(1, 30)],
+    [strokeArbitrary, pathArbitrary, createDecimalArbitrary(1, 30)],
     (stroke, [from, to], radius) => {
       const marks = createMarks(stroke);
       const eraser = {radius, lineWidth: stroke.baseWidth};

@@ -3,7 +3,7 @@ import {compose} from 'transformation-matrix';
 import {scaleAbout, turnAbout} from '../../lib/ink/placement';
 import {repeg, returnToPegs, shiftDrawing} from '../../lib/scene/pegging';
 import {byId, ON_PEG} from '../../lib/scene/records';
-import pegFrameOf from '../../lib/tools/peg-frame';
+import getPegFrame from '../../lib/tools/peg-frame';
 import createEditorDriver from '../support/editor-driver';
 import {createCirclePath, createLinePath} from '../support/samples';
 
@@ -33,8 +33,16 @@ const editDrawing = (makePatch, matrix) =>
   driver.editor.edit('peg', (scene) =>
     makePatch(scene, driver.getDrawing().id, matrix),
   );
-const getPegFrame = () =>
-  pegFrameOf({scene: driver.getState().scene, zoom: 1}, driver.getDrawing());
+const getHandles = () =>
+  getPegFrame({scene: driver.getState().scene, zoom: 1}, driver.getDrawing());
+
+function pinchToDoubleSize() {
+  const first = driver.pressPointer('finger', [50, 60]);
+  const second = driver.pressPointer('finger', [50, 100]);
+  second.move([50, 140]);
+  first.release();
+  second.release();
+}
 
 describe('a whole drawing', () => {
   test('moves after a tap on its ink', () => {
@@ -59,7 +67,7 @@ describe('a whole drawing', () => {
 
   test('rotates about its centre by the top handle', () => {
     tapInk();
-    const {x, y} = getPegFrame().turnHandle;
+    const {x, y} = getHandles().turnHandle;
     driver.applyTool('peg', createLinePath([x, y], [190, 80], 2));
     expect(driver.getDrawing().offRotation).toBeCloseTo(Math.PI / 2);
     expect(hasInk([90, 80])).toBe(true);
@@ -67,7 +75,7 @@ describe('a whole drawing', () => {
 
   test('scales about its centre by a corner handle', () => {
     tapInk();
-    const [{x, y}] = getPegFrame().corners;
+    const [{x, y}] = getHandles().corners;
     driver.applyTool('peg', createLinePath([x, y], [2 * x - 50, 2 * y - 80]));
     expect(driver.getDrawing().offScale).toBeCloseTo(2);
     expect(hasInk([50, 160])).toBe(true);
@@ -76,11 +84,7 @@ describe('a whole drawing', () => {
   test('takes a pinch inside its outline instead of the paper', () => {
     tapInk();
     const view = driver.getView();
-    const first = driver.pressPointer('finger', [50, 60]);
-    const second = driver.pressPointer('finger', [50, 100]);
-    second.move([50, 140]);
-    first.release();
-    second.release();
+    pinchToDoubleSize();
     expect(driver.getDrawing().offScale).toBeCloseTo(2);
     expect(driver.getView()).toBe(view);
   });
@@ -143,10 +147,19 @@ describe.each([
   [{locked: true}, 'Level A is locked.'],
   [{visible: false}, 'Level A is hidden.'],
 ])('a level with %o', (levelFields, expectedNotice) => {
-  test.each(['pen', 'gum', 'hardEraser', 'peg'])('refuses the %s', (tool) => {
+  beforeEach(() => {
+    tapInk();
     driver.editor.edit('level', ({levels}, {levelId}) => ({
       levels: byId([{...levels[levelId], ...levelFields}]),
     }));
+  });
+
+  test('refuses a pinch on its off-peg drawing', () => {
+    pinchToDoubleSize();
+    expect(driver.getDrawing().offScale).toBe(1);
+  });
+
+  test.each(['pen', 'gum', 'hardEraser', 'peg'])('refuses the %s', (tool) => {
     const {scene} = driver.getState();
     driver.applyTool(tool, createLinePath(UPPER, LOWER));
     expect(driver.getState().scene).toBe(scene);

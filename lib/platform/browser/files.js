@@ -39,6 +39,15 @@ async function stream(path, fill) {
 
 const uris = new Map();
 
+// `removedPath` is a file or a directory.
+function revokeUris(removedPath) {
+  for (const [path, uri] of uris) {
+    if (path !== removedPath && !path.startsWith(`${removedPath}/`)) continue;
+    URL.revokeObjectURL(uri);
+    uris.delete(path);
+  }
+}
+
 // The site's private file system.
 export default {
   stream: (path, fill) => stream(path, fill).catch(explain),
@@ -53,8 +62,7 @@ export default {
     ),
 
   async remove(path) {
-    URL.revokeObjectURL(uris.get(path));
-    uris.delete(path);
+    revokeUris(path);
     const names = path.split('/');
     await folderAt(names.slice(0, -1))
       .then((folder) => folder.removeEntry(names.at(-1), {recursive: true}))

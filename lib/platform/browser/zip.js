@@ -1,25 +1,21 @@
-import {writeZip} from '../../storage/scene-file/zip';
+import writeZip from '../../storage/zip-writer';
 
-// fflate does not write Zip64, and would silently corrupt a larger archive.
+// Zip offsets are 32-bit.
 const MAX_ARCHIVE_BYTES = 2 ** 32 - 1;
-const MAX_ENTRY_COUNT = 2 ** 16 - 1;
 const TOO_LARGE_MESSAGE =
-  'A browser cannot make a zip of more than 4 GB or 65,535 files. Export fewer frames at a time.';
+  'A browser cannot make a zip of more than 4 GB. Export fewer frames at a time.';
 
 function streamEntries(entries, append) {
   let byteCount = 0;
-  let entryCount = 0;
 
   function appendWithinLimit(bytes) {
     byteCount += bytes.length;
-    if (byteCount > MAX_ARCHIVE_BYTES || entryCount > MAX_ENTRY_COUNT)
-      throw new Error(TOO_LARGE_MESSAGE);
+    if (byteCount > MAX_ARCHIVE_BYTES) throw new Error(TOO_LARGE_MESSAGE);
     return append(bytes);
   }
 
   async function addEntries(addEntry) {
     for await (const {name, bytes} of entries) {
-      entryCount++;
       await addEntry(name, bytes);
     }
   }

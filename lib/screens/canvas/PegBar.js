@@ -3,7 +3,7 @@ import {View} from 'react-native';
 
 import {Button, Label, Tray} from '../../controls';
 import {colors, RADIUS, row, TARGET} from '../../controls/theme';
-import deskOf from '../../editor/desk';
+import getDesk from '../../editor/desk';
 import {repeg, returnAll, returnToPegs} from '../../scene/pegging';
 import placeBetween, {
   canPlaceBetween,
@@ -54,7 +54,7 @@ export default function PegBar({isCompact}) {
   const {scene, cell, tool} = state;
   const offPeg = drawingsOffPeg(scene);
   if (tool !== 'peg' && offPeg.length === 0) return null;
-  const drawing = deskOf(state, settings).held ?? offPeg[0];
+  const drawing = getDesk(state, settings).held ?? offPeg[0];
   const hint = (text, color) =>
     !isCompact && (
       <Label as="caption" color={color}>

@@ -4,10 +4,10 @@ import {applyToPoint, applyToPoints} from 'transformation-matrix';
 import {useStore} from 'zustand';
 
 import {colors, cover} from '../../controls/theme';
-import deskOf from '../../editor/desk';
+import getDesk from '../../editor/desk';
 import {scaleOf} from '../../ink/placement';
 import {applyPatch} from '../../scene/patch';
-import pegFrameOf from '../../tools/peg-frame';
+import getPegFrame from '../../tools/peg-frame';
 import {useEditor, useEditorState, useSettings} from '../session';
 
 const HANDLE = 12;
@@ -95,7 +95,7 @@ export default function Guides() {
   const patch = useDraft('patch');
   const lasso = useDraft('lasso');
   const ring = useDraft('ring');
-  const desk = deskOf(
+  const desk = getDesk(
     {...state, scene: applyPatch(state.scene, patch ?? {})},
     settings,
   );
@@ -108,7 +108,7 @@ export default function Guides() {
     ({view}) => loose.length > 0 && scaleOf(view),
   );
   const frames = loose.flatMap((drawing) => {
-    const frame = pegFrameOf({...desk, zoom}, drawing);
+    const frame = getPegFrame({...desk, zoom}, drawing);
     return frame ? {...frame, id: drawing.id} : [];
   });
   const heldFrame =

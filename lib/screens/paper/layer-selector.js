@@ -1,8 +1,8 @@
 import {shallow} from 'zustand/shallow';
 
-import deskOf from '../../editor/desk';
+import getDesk from '../../editor/desk';
 import {frameAfter} from '../../editor/playback';
-import {getDeskLayers} from '../../paint/desk-layers';
+import getDeskLayers from '../../paint/desk-layers';
 import {applyPatch} from '../../scene/patch';
 import {drawingsOnFrame} from '../../scene/queries';
 
@@ -21,7 +21,7 @@ export default function createLayerSelector(editor, settings) {
 
   function computeSelection(state, draft) {
     const scene = applyPatch(state.scene, draft.patch ?? {});
-    const desk = deskOf({...state, scene}, settings.getState());
+    const desk = getDesk({...state, scene}, settings.getState());
     const layers = getDeskLayers(desk, state.passingFrame, draft);
     const cels = layers.flatMap((layer) => layer.cels);
     const drawings = [

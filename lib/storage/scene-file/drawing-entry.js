@@ -2,7 +2,7 @@ import {strFromU8, strToU8} from 'fflate';
 import * as v from 'valibot';
 
 import {pressureCurves, SAMPLE_SIZE} from '../../ink/samples';
-import {withBounds} from '../../scene/records';
+import {copyStrokes, withBounds} from '../../scene/records';
 import {areSamplesInRange, MAX_MAGNITUDE} from '../../scene/stroke-validation';
 import {fromJsonBytes, toJsonBytes} from './json';
 import {
@@ -73,14 +73,7 @@ export const encodeDrawing = (strokes, subject) =>
 export function decodeDrawing(bytes, drawing, subject) {
   const json = fromJsonBytes(bytes, subject, {isAscii: true});
   const {strokes} = readValue(openedDrawing, json, subject);
-  return strokes.map((stroke, order) =>
-    withBounds({
-      ...stroke,
-      // A shared prefix keeps the inserts on a few pages of the id index. Random ids dirty a page each.
-      id: `${drawing.id}:${order}`,
-      drawingId: drawing.id,
-      order,
-      offPeg: stroke.offPeg && drawing.offPart,
-    }),
+  return copyStrokes(strokes, drawing.id).map((stroke) =>
+    withBounds({...stroke, offPeg: stroke.offPeg && drawing.offPart}),
   );
 }

@@ -1,9 +1,11 @@
+import {getDrawingName} from '../../scene/queries';
+import writeZip from '../zip-writer';
 import fileNameOf from '../../scene/file-name';
 import {entryFinder, EXTENSION, SCENE_ENTRY} from './contents';
 import {decodeDrawing, encodeDrawing} from './drawing-entry';
 import {createTally} from './limits';
-import {decodeScene, encodeScene, subjectOf} from './scene-entry';
-import {openZip, writeZip} from './zip';
+import {decodeScene, encodeScene} from './scene-entry';
+import openZip from './zip';
 
 // Both ways go a drawing at a time, and stop if `onProgress` throws.
 // docs/scene-file.md describes the format.
@@ -19,7 +21,7 @@ export async function saveSceneFile({store, readInk}, append, onProgress) {
   await writeZip(append, async (addEntry) => {
     await addEntry(SCENE_ENTRY, bytes);
     for (const [index, [id, path]] of [...paths].entries()) {
-      const subject = subjectOf(scene, scene.drawings[id]);
+      const subject = getDrawingName(scene, scene.drawings[id]);
       const ink = encodeDrawing(await readInk(id), subject);
       tally(ink.length);
       await addEntry(path, ink);
@@ -37,7 +39,7 @@ async function readContents(zip) {
   const {scene, paths} = decodeScene(await zip.unpack(sceneEntry));
   const sheets = [...paths].map(([id, path]) => {
     const drawing = scene.drawings[id];
-    const subject = subjectOf(scene, drawing);
+    const subject = getDrawingName(scene, drawing);
     const entry = findEntry(path, subject);
     tally(entry.size);
     return {drawing, subject, entry};

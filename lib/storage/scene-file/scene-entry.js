@@ -1,5 +1,5 @@
 import {joinHolds, lastFrameOf} from '../../scene/column';
-import {labelOf, levelsInOrder} from '../../scene/queries';
+import {getDrawingName, levelsInOrder} from '../../scene/queries';
 import {makeDrawing, makeLevel, makeProject, ON_PEG} from '../../scene/records';
 import {NotASceneFile, SceneFileError} from './errors';
 import {fromJsonBytes, toJsonBytes} from './json';
@@ -8,9 +8,6 @@ import {FORMAT, sceneSchema, VERSION} from './scene-schema';
 import {readValue} from './values';
 
 const SUBJECT = 'The scene';
-
-export const subjectOf = (scene, drawing) =>
-  `Drawing ${labelOf(scene, drawing)}`;
 
 // Also drops whatever the format does not name, such as ids.
 function readDescription(json) {
@@ -81,7 +78,7 @@ function addLevel({scene, paths}, {drawings, exposures, ...fields}, order) {
   scene.levels[levelId] = level;
 
   const refusal = (number, fault) =>
-    new SceneFileError(`${subjectOf(scene, {levelId, number})} ${fault}.`);
+    new SceneFileError(`${getDrawingName(scene, {levelId, number})} ${fault}.`);
 
   const idsByNumber = new Map();
   for (const {file, number, ...pegs} of drawings) {

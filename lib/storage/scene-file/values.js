@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {HEX_COLOR_PATTERN} from '../../scene/stroke-validation';
 import {SceneFileError} from './errors';
 
 // Schemas whose messages finish a sentence that starts with the field's name.
@@ -31,7 +32,7 @@ const NOT_A_COLOR = 'must be a colour such as #247ba0';
 
 export const color = v.pipe(
   v.string(NOT_A_COLOR),
-  v.regex(/^#[0-9a-f]{6}$/i, NOT_A_COLOR),
+  v.regex(HEX_COLOR_PATTERN, NOT_A_COLOR),
   v.toLowerCase(),
 );
 

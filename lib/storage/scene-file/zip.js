@@ -1,11 +1,10 @@
 import {buf as crc32} from 'crc-32';
-import {deflateSync, Inflate, Zip} from 'fflate';
+import {Inflate} from 'fflate';
 
+import {DEFLATED, STORED} from '../zip-writer';
 import {DamagedFile, SceneFileError} from './errors';
 import {listEntries, readPacked} from './zip-directory';
 
-const STORED = 0;
-const DEFLATED = 8;
 // A trip to the disk costs more than a small drawing does, so several share one.
 const TRIP_BYTES = 2 ** 18;
 // Deflate can swell a thousandfold, so an entry that lies about its size is caught a step in.
@@ -13,18 +12,6 @@ const INFLATE_STEP_BYTES = 2 ** 15;
 // fflate buffers input after the final block in quadratic time. A valid stream
 // produces output at least once per stored block, which is at most 64 KiB.
 const MAX_BYTES_WITHOUT_OUTPUT = 2 ** 17;
-
-const lengthOf = (chunks) => chunks.reduce((sum, {length}) => sum + length, 0);
-
-function join(chunks) {
-  const bytes = new Uint8Array(lengthOf(chunks));
-  let at = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, at);
-    at += chunk.length;
-  }
-  return bytes;
-}
 
 function readingAhead({size, read}) {
   let start = 0;
@@ -92,41 +79,10 @@ async function unpack(file, entry) {
   return bytes;
 }
 
-export async function openZip(source) {
+export default async function openZip(source) {
   const file = readingAhead(source);
   return {
     entries: await listEntries(file),
     unpack: (entry) => unpack(file, entry),
   };
-}
-
-// Calls `fill(addEntry)`. Entries are stored uncompressed if `deflate` is false.
-export async function writeZip(append, fill, {deflate = true} = {}) {
-  const pendingChunks = [];
-  let pendingByteCount = 0;
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    pendingChunks.push(chunk);
-    pendingByteCount += chunk.length;
-  });
-
-  function flushChunks() {
-    pendingByteCount = 0;
-    return append(join(pendingChunks.splice(0)));
-  }
-
-  await fill(async (filename, bytes) => {
-    // Not a ZipDeflate: the zip would keep each one's buffers until its end.
-    const entry = {
-      filename,
-      size: bytes.length,
-      crc: crc32(bytes),
-      compression: deflate ? DEFLATED : STORED,
-    };
-    zip.add(entry);
-    entry.ondata(null, deflate ? deflateSync(bytes, {level: 1}) : bytes, true);
-    if (pendingByteCount >= TRIP_BYTES) await flushChunks();
-  });
-  zip.end();
-  await flushChunks();
 }

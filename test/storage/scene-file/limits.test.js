@@ -9,7 +9,8 @@ import {
   makeProject,
 } from '../../../lib/scene/records';
 import {createTally} from '../../../lib/storage/scene-file/limits';
-import {openZip, writeZip} from '../../../lib/storage/scene-file/zip';
+import openZip from '../../../lib/storage/scene-file/zip';
+import writeZip from '../../../lib/storage/zip-writer';
 import {
   createEntries,
   createLevelJson,
