@@ -23,7 +23,7 @@ import {createContext, use} from 'react';
 // photoLibrary   canSave(file); saveFile(file), which may raise PhotoAccessDenied
 // zip            usesTempFiles; writeArchive(entries, context), from an async
 //                iterable of {name, bytes} and an export context
-// frameEncoder   usesTempFiles; a video is {width, height, fps, frameCount}:
+// frameEncoder   usesTempFiles; a video is {width, height, fps, bitRate, frameCount}:
 //   getSupportedSize(video)    the padded {width, height}, or null if too large
 //   encodeVideo(images, video, context)   from an async iterable of
 //                              {surface, dirtyRect, length}

@@ -27,6 +27,7 @@ test('the encoder receives each hold once, with its length', async () => {
     width: 160,
     height: 64,
     fps: 25,
+    bitRate: 695702,
     frameCount: 6,
     lengths: [3, 1, 2],
   });

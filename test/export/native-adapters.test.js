@@ -96,6 +96,7 @@ describe('FrameEncoder', () => {
       24,
       160,
       64,
+      667874,
       `/caches/${outputPath}`,
     ]);
   });

@@ -10,8 +10,17 @@ const SIZE_MODEL = {
   maxBytesPerPixel: 0.5,
 };
 const HEADER_BYTES = 5000;
-// The bit rate that the native encoders are given: 0.15 bits per pixel.
-const TARGET_BYTES_PER_PIXEL = 0.15 / 8;
+const BITS_PER_PIXEL = 0.15;
+// Scaling down keeps every line, so a small frame needs bits in proportion to its side, not its area.
+const BITS_PER_SIDE_PIXEL = 275;
+
+function getVideoSettings({width, height}, fps) {
+  const bitsPerFrame = Math.max(
+    width * height * BITS_PER_PIXEL,
+    Math.sqrt(width * height) * BITS_PER_SIDE_PIXEL,
+  );
+  return {width, height, fps, bitRate: Math.ceil(bitsPerFrame * fps)};
+}
 
 function estimateFileBytes(plan) {
   const {inHolds, inFrames} = plan.lineLength;
@@ -33,20 +42,21 @@ export default {
   mimeType: 'video/mp4',
   transparent: false,
 
-  getSupportedSize: ({width, height}, fps, {frameEncoder}) =>
-    frameEncoder.getSupportedSize({width, height, fps}),
+  getSupportedSize: (size, fps, {frameEncoder}) =>
+    frameEncoder.getSupportedSize(getVideoSettings(size, fps)),
 
   estimateSize(plan, {frameEncoder}) {
-    const pixelCount = plan.width * plan.height * plan.frameCount;
+    const {bitRate, fps} = getVideoSettings(plan, plan.scene.project.fps);
+    const duration = plan.frameCount / fps;
     const fileBytes = estimateFileBytes(plan);
     // A hardware encoder may use its whole bit rate even on simple content.
-    const maxBytes = Math.max(fileBytes, pixelCount * TARGET_BYTES_PER_PIXEL);
+    const maxBytes = Math.max(fileBytes, (bitRate / 8) * duration);
     const tempBytes = frameEncoder.usesTempFiles ? estimateTempBytes(plan) : 0;
     return {fileBytes, peakBytes: maxBytes + tempBytes};
   },
 
   writeFile(plan, context) {
-    const {scene, width, height, frameCount} = plan;
+    const {scene, frameCount} = plan;
     const {frameEncoder} = context.services;
     const [renderContext, encoderContext] = splitProgressWithWriter(
       context,
@@ -54,7 +64,7 @@ export default {
     );
     return frameEncoder.encodeVideo(
       renderFrames(plan, renderContext),
-      {width, height, frameCount, fps: scene.project.fps},
+      {...getVideoSettings(plan, scene.project.fps), frameCount},
       encoderContext,
     );
   },

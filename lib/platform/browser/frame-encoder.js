@@ -10,19 +10,8 @@ import {
 
 import {BT709, convertToI420} from './i420';
 
-const BITS_PER_PIXEL = 0.15;
-// Scaling down keeps every line, so a small frame needs bits in proportion to its side, not its area.
-const BITS_PER_SIDE_PIXEL = 275;
 const MIN_SIDE = 16;
 const CHUNK_BYTES = 2 ** 20;
-
-function getQuality({width, height, fps}) {
-  const bitsPerFrame = Math.max(
-    width * height * BITS_PER_PIXEL,
-    Math.sqrt(width * height) * BITS_PER_SIDE_PIXEL,
-  );
-  return new Quality({bitrate: Math.ceil(bitsPerFrame * fps)});
-}
 
 const padSide = (side) => Math.max(side + (side % 2), MIN_SIDE);
 
@@ -61,7 +50,7 @@ async function streamVideo(images, video, signal, write) {
   });
   const source = new VideoSampleSource({
     codec: 'avc',
-    quality: getQuality(video),
+    quality: new Quality({bitrate: video.bitRate}),
   });
   output.addVideoTrack(source, {
     frameRate: video.fps,
@@ -81,9 +70,9 @@ export default function createFrameEncoder(files) {
   return {
     usesTempFiles: false,
 
-    async getSupportedSize({width, height, fps}) {
+    async getSupportedSize({width, height, bitRate}) {
       const size = {width: padSide(width), height: padSide(height)};
-      const quality = getQuality({...size, fps});
+      const quality = new Quality({bitrate: bitRate});
       return (await canEncodeVideo('avc', {...size, quality})) ? size : null;
     },
 

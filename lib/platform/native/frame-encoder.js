@@ -21,14 +21,21 @@ export default {
   getSupportedSize: ({width, height, fps}) =>
     NativeModules.FrameEncoder.supportedSize(width, height, fps),
 
-  async encodeVideo(images, {width, height, fps}, context) {
+  async encodeVideo(images, {width, height, fps, bitRate}, context) {
     const {FrameEncoder} = NativeModules;
     const events = new NativeEventEmitter(FrameEncoder);
     const framePaths = await writeFrames(images, context.tempDirectory);
     const outputPath = absolute(context.outputPath);
     const task = {
       start: () =>
-        FrameEncoder.encode(framePaths, fps, width, height, outputPath),
+        FrameEncoder.encode(
+          framePaths,
+          fps,
+          width,
+          height,
+          bitRate,
+          outputPath,
+        ),
       cancel: () => FrameEncoder.cancel(),
       subscribe: (listener) =>
         events.addListener('FrameEncoderProgress', listener),

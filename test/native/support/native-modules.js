@@ -63,7 +63,9 @@ function createFrameEncoderModule(device, platform) {
       width: alignSide(width),
       height: alignSide(height),
     }),
-    async encode(framePaths, fps, width, height, outputPath) {
+    async encode(framePaths, fps, width, height, bitRate, outputPath) {
+      if (!Number.isInteger(bitRate))
+        throw new TypeError(`bitRate ${bitRate} is not an integer.`);
       const frames = framePaths.map((path) =>
         decodePng(device.disk.readFile(path)),
       );
