@@ -2,6 +2,16 @@ import {expect, test} from './support';
 import driveApp from './support/app';
 import {drawLines, expectLines} from './support/lines';
 
+test('the splash screen shows the mark while the app loads', async ({page}) => {
+  await page.route('**/canvaskit*.wasm', () => {});
+  await page.goto('/');
+  const app = await driveApp(page);
+  const {width, height} = page.viewportSize();
+  await expect
+    .poll(() => app.colorAt({x: width / 2, y: height / 2}))
+    .toEqual([0x24, 0x7b, 0xa0]);
+});
+
 test.describe('a second tab', () => {
   let secondPage;
 

@@ -49,6 +49,7 @@ main {
 .launch::before {
   content: '';
   display: block;
+  min-width: 88px;
   height: 88px;
   background: url('../../../assets/mark.svg') center / contain no-repeat;
 }
