@@ -24,8 +24,8 @@ beforeAll(() => {
 
 const getScrollViews = () => screen.UNSAFE_getAllByType(ScrollView);
 
-async function renderSheet(scene) {
-  const rendered = await renderWithEditor(<XSheet />, scene);
+async function renderSheet(scene, props) {
+  const rendered = await renderWithEditor(<XSheet {...props} />, scene);
   for (const scrollView of getScrollViews()) {
     fireEvent(scrollView, 'layout', {nativeEvent: {layout: VIEWPORT}});
   }
@@ -118,6 +118,39 @@ describe('cell menu', () => {
     act(() => editor.showDraft({isDrawing: true}));
     fireEvent(getCell(2), 'longPress');
     expect(screen.queryByText('New drawing')).toBeNull();
+  });
+
+  describe('with palm rejection', () => {
+    async function holdCell(frame) {
+      const rendered = await renderSheet(sceneWith('1'), {
+        hasPalmRejection: true,
+      });
+      fireEvent(getCell(frame), 'pressIn');
+      act(() => jest.advanceTimersByTime(1000));
+      fireEvent(getCell(frame), 'longPress');
+      return rendered;
+    }
+
+    test('does not open while the cell is held', async () => {
+      await holdCell(2);
+      expect(screen.queryByText('New drawing')).toBeNull();
+    });
+
+    test('opens when a long press ends', async () => {
+      await holdCell(2);
+      fireEvent.press(getCell(2));
+      expect(screen.getByText('New drawing')).toBeTruthy();
+    });
+
+    test('does not open if a stroke was drawn during the press', async () => {
+      const {editor} = await holdCell(2);
+      const stroke = straightLine([0, 0], [100, 0]);
+      await act(() =>
+        editor.edit('stroke', (scene, cell) => addStroke(scene, cell, stroke)),
+      );
+      fireEvent.press(getCell(2));
+      expect(screen.queryByText('New drawing')).toBeNull();
+    });
   });
 });
 

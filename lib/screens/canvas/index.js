@@ -42,6 +42,7 @@ export default function Canvas({onBack, onExport}) {
   const insets = useSafeAreaInsets();
   const {isPhone, isUpright, across} = useLayout();
   const penSide = useSetting('leftHanded').value ? 'left' : 'right';
+  const canFingerDraw = useSetting('fingerDraws').value;
   const [isSheetOpen, setSheetOpen] = useState(!isPhone);
   const [isSettingsOpen, setSettingsOpen] = useState(false);
   const hasRoom = useStore(editor.disc.store, ({fit}) => fit !== null);
@@ -83,7 +84,7 @@ export default function Canvas({onBack, onExport}) {
             sheetSize,
             clearOfInsets(insets, OPPOSITE_EDGE[sheetEdge]),
           ]}>
-          <XSheet />
+          <XSheet hasPalmRejection={!canFingerDraw} />
         </GestureHandlerRootView>
       )}
       {isSettingsOpen && (

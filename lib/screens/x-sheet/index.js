@@ -11,9 +11,13 @@ import createSheetController from './sheet-controller';
 
 const styles = {sheet: {flex: 1}};
 
-function XSheet() {
+function XSheet({hasPalmRejection}) {
   const editor = useEditor();
-  const sheet = useMemo(() => createSheetController(editor), [editor]);
+  const controller = useMemo(() => createSheetController(editor), [editor]);
+  const sheet = useMemo(
+    () => ({...controller, hasPalmRejection}),
+    [controller, hasPalmRejection],
+  );
   const levelsById = useEditorState(({scene}) => scene.levels);
   const levels = useMemo(
     () => levelsInOrder({levels: levelsById}),
