@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {SafeAreaView} from 'react-native-safe-area-context';
+import {SafeAreaView, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
 import {Label} from '../../controls';
@@ -10,7 +10,13 @@ import {StorageFull} from '../../services/errors';
 import {useEditor, useSession} from '../session';
 
 const styles = {
-  banner: {...row, gap: INSET, padding: INSET, backgroundColor: colors.caution},
+  banner: {
+    ...row,
+    zIndex: 1,
+    gap: INSET,
+    padding: INSET,
+    backgroundColor: colors.caution,
+  },
   text: {flex: 1},
 };
 
@@ -48,6 +54,7 @@ function useDeferredWhileDrawing(value) {
 
 export default function SaveBanner() {
   const {library, settingsSave} = useSession();
+  const insets = useSafeAreaInsets();
   const sceneError = useStore(library.store, selectSaveError);
   const settingsError = useStore(settingsSave, selectSaveError);
   // Showing or hiding the banner moves the paper, which would distort a stroke.
@@ -62,7 +69,10 @@ export default function SaveBanner() {
 
   if (!message) return null;
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.banner}>
+    // Every screen pads itself by insets.top. The negative margin covers that padding.
+    <SafeAreaView
+      edges={['top', 'left', 'right']}
+      style={[styles.banner, {marginBottom: -insets.top}]}>
       <TriangleAlert size={20} color={colors.text} aria-hidden />
       <Label as="caption" role="alert" color={colors.text} style={styles.text}>
         {message}
