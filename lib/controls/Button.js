@@ -40,11 +40,19 @@ export default function Button({
   isOn,
   tone = isOn ? 'lit' : 'plain',
   disabled,
+  onPress,
   onLongPress,
   style,
   ...props
 }) {
   const {ink, ground, face} = tones[tone];
+
+  // Shift+Enter is the keyboard's long press. Apple keyboards have no menu key.
+  function handlePress(event) {
+    if (onLongPress && event?.shiftKey) onLongPress(event);
+    else onPress(event);
+  }
+
   return (
     <Pressable
       role="button"
@@ -52,6 +60,7 @@ export default function Button({
       {...{[ON_STATE]: isOn}}
       title={text === label ? undefined : label}
       disabled={disabled}
+      onPress={handlePress}
       onLongPress={onLongPress}
       onContextMenu={onLongPress}
       style={({pressed}) => [

@@ -43,6 +43,12 @@ export function MenuItems({label, items, onSelect}) {
 }
 
 export default function Menu({label, anchor, items, onClose}) {
+  // Deferred until the menu has restored the focus to its button, so that a dialog
+  // opened by an item restores it there too.
+  const deferredItems = items.map((item) => ({
+    ...item,
+    onPress: () => setTimeout(item.onPress),
+  }));
   return (
     <Popover
       label={label}
@@ -50,7 +56,7 @@ export default function Menu({label, anchor, items, onClose}) {
       width={240}
       onClose={onClose}
       style={styles.menu}>
-      <MenuItems label={label} items={items} onSelect={onClose} />
+      <MenuItems label={label} items={deferredItems} onSelect={onClose} />
     </Popover>
   );
 }

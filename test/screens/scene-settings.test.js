@@ -18,7 +18,7 @@ test('saves every field', async () => {
   typeText('Name', 'Walk');
   typeText('Length', '1,200');
   pressControl('12', 'radio');
-  pressControl('#fbf3df', 'radio');
+  pressControl('Cream', 'radio');
   pressControl('Save');
   expect(getScene().project).toMatchObject({
     name: 'Walk',

@@ -13,6 +13,8 @@ export const SHORTCUTS = [
   [', .', 'Previous or next drawing'],
   ['N', 'Next drawing'],
   ['K', 'Mark or unmark a key'],
+  ['Enter', 'Cell menu, in the X-Sheet'],
+  ['Shift+Enter', 'Long-press a button'],
   ['B E X L', 'Pen, gum, hard eraser, peg'],
   ['O', 'Light table'],
   ['[ ]', 'Smaller or larger tool'],

@@ -5,9 +5,23 @@ import {colors, RADIUS, row, TARGET} from '../../controls/theme';
 import Mixer from './Mixer';
 import Ramp, {HUES} from './Ramp';
 
+// Accessible names of the preset inks and papers. A mixed colour uses its hex value.
+const COLOR_NAMES = {
+  '#222222': 'Black',
+  '#247ba0': 'Blue',
+  '#ff1654': 'Red',
+  '#2d907d': 'Green',
+  '#b8780c': 'Ochre',
+  '#ffffff': 'White',
+  '#fbf3df': 'Cream',
+  '#e3eef7': 'Pale blue',
+  '#c9c9c9': 'Grey',
+  '#1d1d1d': 'Charcoal',
+};
+
 const styles = {
-  pots: {...row, gap: 5},
-  pot: {
+  swatches: {...row, gap: 5},
+  swatch: {
     width: TARGET,
     height: TARGET,
     padding: 2,
@@ -17,7 +31,7 @@ const styles = {
   },
   chosen: {borderColor: colors.text},
   pressed: {opacity: 0.6},
-  paint: {
+  fill: {
     flex: 1,
     borderRadius: RADIUS,
     borderWidth: 1,
@@ -26,32 +40,32 @@ const styles = {
   },
 };
 
-function Pot({color, isChosen, children, ...props}) {
+function Swatch({color, isChosen, children, ...props}) {
   return (
     <Pressable
       style={({pressed}) => [
-        styles.pot,
+        styles.swatch,
         isChosen && styles.chosen,
         pressed && styles.pressed,
       ]}
       {...props}>
-      <View style={[styles.paint, {backgroundColor: color}]}>{children}</View>
+      <View style={[styles.fill, {backgroundColor: color}]}>{children}</View>
     </Pressable>
   );
 }
 
-// A few pots of colour, and behind the last a place to mix any other.
-export default function Palette({label, colors: ready, value, onChange}) {
+// Preset swatches, followed by a button that expands the colour mixer.
+export default function Palette({label, colors: presets, value, onChange}) {
   const [isMixing, setMixing] = useState(false);
   return (
     <View>
-      <View style={styles.pots}>
-        <View role="radiogroup" aria-label={label} style={styles.pots}>
-          {ready.map((color) => (
-            <Pot
+      <View style={styles.swatches}>
+        <View role="radiogroup" aria-label={label} style={styles.swatches}>
+          {presets.map((color) => (
+            <Swatch
               key={color}
               role="radio"
-              aria-label={color}
+              aria-label={COLOR_NAMES[color] ?? color}
               aria-checked={color === value}
               color={color}
               isChosen={color === value}
@@ -59,15 +73,15 @@ export default function Palette({label, colors: ready, value, onChange}) {
             />
           ))}
         </View>
-        <Pot
+        <Swatch
           role="button"
           aria-label="Mix a colour"
           aria-expanded={isMixing}
           title="Mix a colour"
-          isChosen={!ready.includes(value)}
+          isChosen={!presets.includes(value)}
           onPress={() => setMixing(!isMixing)}>
           <Ramp colors={HUES} />
-        </Pot>
+        </Swatch>
       </View>
       {isMixing && <Mixer value={value} onChange={onChange} />}
     </View>
