@@ -16,7 +16,7 @@ const styles = {
     justifyContent: 'center',
     padding: INSET,
   },
-  card: {...floating, width: '100%', maxWidth: 420, flexShrink: 1},
+  card: {...floating, width: '100%', maxWidth: 440, flexShrink: 1},
   content: {gap: 14, padding: 20, paddingBottom: 4},
   footer: {gap: INSET, padding: 20, paddingTop: 14},
   actions: {...row, flexWrap: 'wrap', justifyContent: 'flex-end', gap: INSET},

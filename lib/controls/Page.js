@@ -9,8 +9,8 @@ import {floating, row, TARGET} from './theme';
 
 const styles = {
   page: {flex: 1},
-  header: {...row, gap: 12, paddingVertical: 16},
-  title: {flex: 1},
+  header: {...row, gap: 8, paddingVertical: 16},
+  title: {flex: 1, marginLeft: 4},
 };
 
 // The padding that keeps a page's scrolling content clear of the screen's edges.

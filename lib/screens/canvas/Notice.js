@@ -12,7 +12,7 @@ const styles = {
   place: {pointerEvents: 'none'},
   notice: {
     ...floating,
-    maxWidth: 480,
+    maxWidth: 560,
     paddingVertical: 8,
     paddingHorizontal: 14,
     backgroundColor: colors.text,

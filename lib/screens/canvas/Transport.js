@@ -9,14 +9,16 @@ import {useEditor, useEditorState} from '../session';
 
 const styles = {
   counter: {...row, gap: 8, paddingLeft: 10, paddingRight: 14},
-  stacked: {
+  // At most 100 wide, so that the top bar fits one row of a 360 pt screen.
+  compactCounter: {
     flexDirection: 'column',
     gap: 0,
+    minWidth: 98,
     paddingHorizontal: 0,
-    paddingRight: 10,
   },
-  // Of one width, so that nothing shifts as drawings pass.
-  drawing: {width: 46},
+  // Fixed widths prevent layout shifts during playback.
+  drawingLabel: {width: 46, textAlign: 'center'},
+  compactDrawingLabel: {width: 36},
 };
 
 export default function Transport({isCompact, onSceneSettings}) {
@@ -26,9 +28,10 @@ export default function Transport({isCompact, onSceneSettings}) {
     const frame = passingFrame ?? cell.frame;
     const drawing = drawingIn(scene, {...cell, frame});
     const total = String(scene.project.frameCount);
+    const separator = isCompact && total.length > 3 ? '/' : ' / ';
     return [
       state.isPlaying,
-      `${String(frame).padStart(total.length, '\u00a0')} / ${total}`,
+      [String(frame).padStart(total.length, '\u00a0'), total].join(separator),
       drawing ? labelOf(scene, drawing) : scene.levels[cell.levelId].name,
       `${scene.project.fps} fps`,
     ];
@@ -44,10 +47,14 @@ export default function Transport({isCompact, onSceneSettings}) {
         <Button
           label="Scene settings"
           onPress={onSceneSettings}
-          style={styles.stacked}>
+          accessibilityHint={`Frame ${count}, ${label}, ${fps}`}
+          style={styles.compactCounter}>
           <Label as="number">{count}</Label>
           <View style={row}>
-            <Label as="smallNumber" numberOfLines={1} style={styles.drawing}>
+            <Label
+              as="smallNumber"
+              numberOfLines={1}
+              style={styles.compactDrawingLabel}>
               {label}
             </Label>
             <Label as="smallNumber">{fps}</Label>
@@ -62,7 +69,7 @@ export default function Transport({isCompact, onSceneSettings}) {
               as="number"
               color={colors.caption}
               numberOfLines={1}
-              style={styles.drawing}>
+              style={styles.drawingLabel}>
               {label}
             </Label>
             <Label as="smallNumber">{fps}</Label>
