@@ -38,7 +38,7 @@ const compactStyles = {
 
 // Fits the bar in the margin beside the paper on a landscape phone.
 const verticalStyles = {
-  bar: {alignItems: 'stretch', maxWidth: 108, paddingTop: 4},
+  bar: {alignItems: 'stretch', maxWidth: 116, paddingTop: 4},
   button: {
     flexDirection: 'column',
     gap: 0,
@@ -127,7 +127,7 @@ export default function PegBar({isCompact, isVertical}) {
         />
       )}
       {drawing && (
-        <View style={row}>
+        <View style={!isVertical && row}>
           <Button
             label="Re-peg"
             text="Re-peg"
