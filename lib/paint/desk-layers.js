@@ -1,3 +1,4 @@
+import {exposureIn} from '../scene/queries';
 import {celOf, celsOnFrame} from './cels';
 
 const GHOST_TINTS = {
@@ -6,6 +7,7 @@ const GHOST_TINTS = {
 };
 
 const STRENGTH_BY_DEPTH = [1, 0.6, 0.35];
+const MIN_BACKGROUND_HOLD_LENGTH = 8;
 
 const getGhostCels = ({scene, ghosts, settings}) =>
   ghosts
@@ -16,7 +18,17 @@ const getGhostCels = ({scene, ghosts, settings}) =>
     }))
     .reverse();
 
-// Returns four layers for any level count: below, ghosts, active level, above.
+// The long holds at the bottom of `cels` get their own layer, so that playback does not repaint them.
+function splitOffBackground(scene, frame, cels) {
+  const firstMovingIndex = cels.findIndex(
+    ({drawing: {levelId}}) =>
+      exposureIn(scene, {levelId, frame}).length < MIN_BACKGROUND_HOLD_LENGTH,
+  );
+  const splitIndex = firstMovingIndex === -1 ? cels.length : firstMovingIndex;
+  return [{cels: cels.slice(0, splitIndex)}, {cels: cels.slice(splitIndex)}];
+}
+
+// Returns five layers for any level count: background, below, ghosts, active level, above.
 export default function getDeskLayers(
   desk,
   passingFrame,
@@ -24,11 +36,13 @@ export default function getDeskLayers(
 ) {
   const {scene, cell} = desk;
   const {order, opacity, visible} = scene.levels[cell.levelId];
-  const cels = celsOnFrame(scene, passingFrame ?? cell.frame);
+  const frame = passingFrame ?? cell.frame;
+  const cels = celsOnFrame(scene, frame);
   const getOrder = ({drawing}) => scene.levels[drawing.levelId].order;
+  const lowerCels = cels.filter((cel) => getOrder(cel) < order);
   const activeCels = cels.filter((cel) => getOrder(cel) === order);
   return [
-    {cels: cels.filter((cel) => getOrder(cel) < order)},
+    ...splitOffBackground(scene, frame, lowerCels),
     {cels: visible ? getGhostCels(desk) : []},
     // Opacity is on the layer, not the cel, so that it also applies to `wetInk`.
     {
