@@ -280,6 +280,29 @@ test.describe('cell menu', () => {
     });
   }
 
+  test.describe('with a touch held on a cell after stylus use', () => {
+    test.beforeEach(async ({app, sheet}) => {
+      await app.createScene();
+      await app.pen.draw(LINE);
+      await app.expectStored([1]);
+      await app.fingers.down([await sheet.getCellPoint(20)]);
+      // Chrome on Android dispatches this during the hold.
+      await sheet.getCell(20).dispatchEvent('contextmenu');
+    });
+
+    test('opens on release', async ({page, app}) => {
+      await app.fingers.up();
+      await expect(page.getByRole('menu')).toBeVisible();
+    });
+
+    test('ignores the touch if the pen draws', async ({app, sheet}) => {
+      await app.pen.draw(LINE);
+      await app.fingers.up();
+      await app.expectStored([2]);
+      await sheet.expectSelectedCell(1);
+    });
+  });
+
   test('reuses a cleared drawing', async ({app, sheet, openScene}) => {
     await openScene(sceneWith(formatOnTwos(13)));
     await sheet.pressCellMenuItem('Clear exposure', 25);
