@@ -7,7 +7,7 @@ import {labelOf, strokesOf} from './queries';
 import {byId, ON_PEG, withBounds} from './records';
 import Refusal from './refusal';
 import {
-  drawingsOffPeg,
+  getOffPegDrawings,
   offPegMatrixOf,
   pegMatrixOf,
   shiftOf,
@@ -59,7 +59,7 @@ export function returnToPegs(scene, drawingId) {
 
 // Leaves locked levels as they are.
 export function returnAll(scene) {
-  const edits = drawingsOffPeg(scene)
+  const edits = getOffPegDrawings(scene)
     .filter(({levelId}) => !scene.levels[levelId].locked)
     .map(
       ({id}) =>

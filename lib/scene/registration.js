@@ -35,5 +35,13 @@ export function partsOf(drawing, strokes) {
   return parts;
 }
 
-export const drawingsOffPeg = ({drawings}) =>
-  Object.values(drawings).filter(({offPeg}) => offPeg);
+const offPegDrawingsByTable = new WeakMap();
+
+// Memoised, because selectors call it on every state change.
+export function getOffPegDrawings({drawings}) {
+  if (!offPegDrawingsByTable.has(drawings)) {
+    const offPegDrawings = Object.values(drawings).filter(({offPeg}) => offPeg);
+    offPegDrawingsByTable.set(drawings, offPegDrawings);
+  }
+  return offPegDrawingsByTable.get(drawings);
+}

@@ -28,6 +28,7 @@ import {createContext, use} from 'react';
 //   encodeVideo(images, video, context)   from an async iterable of
 //                              {surface, dirtyRect, length}
 // surfaces       make(width, height) a CPU Skia surface; encodePng(surface)
+//   readRows(surface, top, bottom)   RGBA bytes, valid until the next Skia call
 // SurfaceView    shows a surface. Its ref has show(surface, damage), and
 //                setTransform(matrix), which moves what is shown until the next show
 // PenView        calls onPen({phase, pointerId, device, samples}) with every sample,

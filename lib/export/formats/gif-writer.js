@@ -1,4 +1,3 @@
-import {AlphaType, ColorType} from '@shopify/react-native-skia';
 import {GIFEncoder} from 'gifenc';
 
 import {findNearestIndex, TRANSPARENT_INDEX} from './gif-palette';
@@ -12,17 +11,8 @@ const MIN_RECT = [0, 0, 1, 1];
 const POSITION_OFFSET = 9;
 
 // Returns one 0xAABBGGRR value per pixel.
-function readPixels(surface, [left, top, right, bottom]) {
-  const {buffer, byteOffset, byteLength} = surface
-    .getCanvas()
-    .readPixels(left, top, {
-      width: right - left,
-      height: bottom - top,
-      colorType: ColorType.RGBA_8888,
-      alphaType: AlphaType.Premul,
-    });
-  return new Int32Array(buffer, byteOffset, byteLength / 4);
-}
+const viewAsPixels = ({buffer, byteOffset, byteLength}) =>
+  new Int32Array(buffer, byteOffset, byteLength / 4);
 
 // Writes each changed pixel's palette index to both index arrays. Hermes has no
 // JIT, so the lookup is called once per run of equal pixels, not once per pixel.
@@ -50,7 +40,12 @@ function setFramePosition(frameBytes, left, top) {
 }
 
 // Streams a looping GIF to `append(bytes)`. Each frame holds only changed pixels.
-export default function createGifWriter({width, height}, palette, append) {
+export default function createGifWriter(
+  {width, height},
+  palette,
+  surfaces,
+  append,
+) {
   const encoder = GIFEncoder();
   // Palette indices by 0xBBGGRR, filled on demand. 0 means not yet computed.
   const indexByColor = new Uint8Array(2 ** 24);
@@ -72,9 +67,11 @@ export default function createGifWriter({width, height}, palette, append) {
       .fill(TRANSPARENT_INDEX);
     for (let stripTop = top; stripTop < bottom; stripTop += ROWS_PER_READ) {
       const stripBottom = Math.min(stripTop + ROWS_PER_READ, bottom);
-      const pixels = readPixels(surface, [left, stripTop, right, stripBottom]);
+      const pixels = viewAsPixels(
+        surfaces.readRows(surface, stripTop, stripBottom),
+      );
       for (let y = stripTop; y < stripBottom; y++) {
-        const offset = (y - stripTop) * rowLength;
+        const offset = (y - stripTop) * width + left;
         diffRow(
           pixels.subarray(offset, offset + rowLength),
           displayedIndices.subarray(y * width + left),

@@ -53,8 +53,9 @@ export default {
     const [paletteContext, renderContext] = splitProgress(context, 0.1);
     const inkColors = await listInkColors(plan, paletteContext);
     const palette = createPalette(plan.scene.project.paperColor, inkColors);
-    await context.services.files.stream(context.outputPath, async (append) => {
-      const writer = createGifWriter(plan, palette, append);
+    const {files, surfaces} = context.services;
+    await files.stream(context.outputPath, async (append) => {
+      const writer = createGifWriter(plan, palette, surfaces, append);
       for await (const image of renderFrames(plan, renderContext))
         await writer.writeImage(image, getDelay(image, plan));
       await writer.writeTrailer();

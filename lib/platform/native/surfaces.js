@@ -1,4 +1,4 @@
-import {Skia} from '@shopify/react-native-skia';
+import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
 
 // Skia answers a failed allocation with null.
 function allocated(result) {
@@ -9,6 +9,14 @@ function allocated(result) {
 
 export default {
   make: (width, height) => allocated(Skia.Surface.Make(width, height)),
+
+  readRows: (surface, top, bottom) =>
+    surface.getCanvas().readPixels(0, top, {
+      width: surface.width(),
+      height: bottom - top,
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Premul,
+    }),
 
   async encodePng(surface) {
     const image = surface.makeImageSnapshot();

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {memo, useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
@@ -31,8 +31,22 @@ const styles = {
   shown: {width: 4, backgroundColor: colors.accent},
 };
 
-export default function FlipTicks({flipThrough}) {
-  const editor = useEditor();
+// Returns the exposures that fit in `width`, centred on `frame`.
+function getVisibleStops(stops, frame, width) {
+  const count = Math.min(Math.floor(width / NARROWEST_TICK), stops.length);
+  const centredIndex = nearestStop(stops, frame) - (count >> 1);
+  const firstIndex = clamp(centredIndex, 0, stops.length - count);
+  return stops.slice(firstIndex, firstIndex + count);
+}
+
+const Tick = memo(({isKey, isShown}) => (
+  <View style={styles.stop}>
+    <View style={[styles.tick, isKey && styles.key, isShown && styles.shown]} />
+  </View>
+));
+
+// Separate from the gesture, because it renders on every frame of playback.
+function Ticks({flipThrough, width}) {
   const [scene, levelId, frame] = useEditorState((state) => [
     state.scene,
     state.cell.levelId,
@@ -42,31 +56,45 @@ export default function FlipTicks({flipThrough}) {
     () => flipStops(scene, levelId, flipThrough),
     [scene, levelId, flipThrough],
   );
+  const shownStop = exposureAt(stops, frame);
+  return getVisibleStops(stops, frame, width).map((stop) => (
+    <Tick key={stop.frame} isKey={stop.isKey} isShown={stop === shownStop} />
+  ));
+}
+
+export default function FlipTicks({flipThrough}) {
+  const editor = useEditor();
+  const [frameCount, frame] = useEditorState(({scene, cell}) => [
+    scene.project.frameCount,
+    cell.frame,
+  ]);
   const [width, setWidth] = useState(0);
-  const count = Math.min(Math.floor(width / NARROWEST_TICK), stops.length);
-  const first = clamp(
-    nearestStop(stops, frame) - (count >> 1),
-    0,
-    stops.length - count,
-  );
-  const ticks = stops.slice(first, first + count);
-  const shown = exposureAt(stops, frame);
   const press = useRef(null);
 
-  function release() {
+  function getStopAtX(x) {
+    const {scene, cell, passingFrame} = editor.store.getState();
+    const stops = flipStops(scene, cell.levelId, flipThrough);
+    const visibleStops = getVisibleStops(
+      stops,
+      passingFrame ?? cell.frame,
+      width,
+    );
+    return visibleStops[Math.floor((x / width) * visibleStops.length)];
+  }
+
+  function endFlip() {
     press.current?.flip.release();
     press.current = null;
   }
 
-  useEffect(() => release, []);
+  useEffect(() => endFlip, []);
 
   const gesture = useTouchGesture({
     onDown([{x}]) {
-      release();
-      const tick = ticks[Math.floor((x / width) * count)];
+      endFlip();
       press.current = {
         x,
-        tick,
+        tick: getStopAtX(x),
         time: performance.now(),
         flip: startFlip(editor, flipThrough),
       };
@@ -79,11 +107,11 @@ export default function FlipTicks({flipThrough}) {
     },
     onUp() {
       const {tick, time} = press.current ?? {};
-      release();
+      endFlip();
       if (tick && performance.now() - time < LONGEST_TAP_MS)
         editor.goTo({frame: tick.frame});
     },
-    onCancel: release,
+    onCancel: endFlip,
   });
 
   return (
@@ -96,7 +124,7 @@ export default function FlipTicks({flipThrough}) {
           role="slider"
           aria-label="Flip"
           aria-valuemin={1}
-          aria-valuemax={scene.project.frameCount}
+          aria-valuemax={frameCount}
           aria-valuenow={frame}
           aria-valuetext={`Frame ${frame}`}
           accessibilityActions={ADJUSTMENTS}
@@ -110,17 +138,7 @@ export default function FlipTicks({flipThrough}) {
           title="Press and drag to flip"
           style={styles.strip}>
           <View style={styles.well}>
-            {ticks.map((stop) => (
-              <View key={stop.frame} style={styles.stop}>
-                <View
-                  style={[
-                    styles.tick,
-                    stop.isKey && styles.key,
-                    stop === shown && styles.shown,
-                  ]}
-                />
-              </View>
-            ))}
+            <Ticks flipThrough={flipThrough} width={width} />
           </View>
         </View>
       </GestureDetector>

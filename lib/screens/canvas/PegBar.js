@@ -11,7 +11,7 @@ import placeBetween, {
   extremesAround,
 } from '../../scene/place-between';
 import {labelOf} from '../../scene/queries';
-import {drawingsOffPeg} from '../../scene/registration';
+import {getOffPegDrawings} from '../../scene/registration';
 import {useEditor, useEditorState, useSettings} from '../session';
 
 const styles = {
@@ -93,7 +93,7 @@ export default function PegBar({isCompact, isVertical}) {
     tool,
   }));
   const {scene, cell, tool} = state;
-  const offPegDrawings = drawingsOffPeg(scene);
+  const offPegDrawings = getOffPegDrawings(scene);
   if (tool !== 'peg' && offPegDrawings.length === 0) return null;
   const drawing = getDesk(state, settings).held ?? offPegDrawings[0];
   const buttonStyle = [

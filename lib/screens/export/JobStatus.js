@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useStore} from 'zustand';
 
 import {Button, Label, ProgressBar} from '../../controls';
 import {colors, row} from '../../controls/theme';
@@ -11,12 +12,13 @@ const styles = {
   details: {flex: 1, gap: 4},
 };
 
-function Progress({job, onCancel}) {
+function Progress({progressStore, onCancel}) {
+  const progress = useStore(progressStore);
   return (
     <View style={styles.row}>
       <View style={styles.details}>
-        <Label>{`Exporting… ${Math.round(job.progress * 100)}%`}</Label>
-        <ProgressBar label="Exporting" progress={job.progress} />
+        <Label>{`Exporting… ${Math.round(progress * 100)}%`}</Label>
+        <ProgressBar label="Exporting" progress={progress} />
       </View>
       <Button label="Cancel" tone="lit" onPress={onCancel} />
     </View>
@@ -43,7 +45,13 @@ function Failure({job, onRetry}) {
   );
 }
 
-export default function JobStatus({job, anchorRef, onCancel, onRetry}) {
+export default function JobStatus({
+  job,
+  progressStore,
+  anchorRef,
+  onCancel,
+  onRetry,
+}) {
   switch (job.status) {
     case 'done':
       return <OutputActions job={job} anchorRef={anchorRef} />;
@@ -52,6 +60,6 @@ export default function JobStatus({job, anchorRef, onCancel, onRetry}) {
     case 'cancelled':
       return <Label role="status">Export cancelled.</Label>;
     default:
-      return <Progress job={job} onCancel={onCancel} />;
+      return <Progress progressStore={progressStore} onCancel={onCancel} />;
   }
 }

@@ -1,6 +1,6 @@
 import {Dialog, Label} from '../../controls';
 import {labelOf} from '../../scene/queries';
-import {drawingsOffPeg} from '../../scene/registration';
+import {getOffPegDrawings} from '../../scene/registration';
 
 const MAX_LISTED_DRAWINGS = 5;
 
@@ -24,7 +24,7 @@ const describeLockedLevels = (names) =>
     : `Levels ${joinNames(names)} are locked, so their drawings stay as they are.`;
 
 export default function OffPegDialog({scene, onExport, onReturnAll, onClose}) {
-  const drawings = drawingsOffPeg(scene);
+  const drawings = getOffPegDrawings(scene);
   const levels = [
     ...new Set(drawings.map(({levelId}) => scene.levels[levelId])),
   ];

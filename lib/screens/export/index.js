@@ -5,7 +5,7 @@ import {Button, Label, Page, usePagePadding} from '../../controls';
 import {colors, floating} from '../../controls/theme';
 import {isRunning} from '../../export/job';
 import {returnAll} from '../../scene/pegging';
-import {drawingsOffPeg} from '../../scene/registration';
+import {getOffPegDrawings} from '../../scene/registration';
 import {useEditor, useEditorState, useKeys} from '../session';
 import formatBytes from './format-bytes';
 import JobStatus from './JobStatus';
@@ -50,7 +50,7 @@ export default function Export({onBack}) {
   const form = useExportForm(scene.project);
   const {options} = form;
   const {size, storage, error} = useEstimate(scene, options);
-  const {job, startJob, cancelJob} = useExportJob();
+  const {job, progressStore, startJob, cancelJob} = useExportJob();
   const [isWarningOpen, setWarningOpen] = useState(false);
   const scrollRef = useRef(null);
   const startButtonRef = useRef(null);
@@ -63,7 +63,7 @@ export default function Export({onBack}) {
   function submitForm() {
     Keyboard.dismiss();
     if (!form.isValid) form.showErrors();
-    else if (drawingsOffPeg(scene).length > 0) setWarningOpen(true);
+    else if (getOffPegDrawings(scene).length > 0) setWarningOpen(true);
     else startJob(options);
   }
 
@@ -114,6 +114,7 @@ export default function Export({onBack}) {
               <View onLayout={() => scrollRef.current?.scrollToEnd()}>
                 <JobStatus
                   job={job}
+                  progressStore={progressStore}
                   anchorRef={startButtonRef}
                   onCancel={cancelJob}
                   onRetry={submitForm}

@@ -7,6 +7,7 @@ import {colors, cover} from '../../controls/theme';
 import getDesk from '../../editor/desk';
 import {scaleOf} from '../../ink/placement';
 import {applyPatch} from '../../scene/patch';
+import {getOffPegDrawings} from '../../scene/registration';
 import getPegFrame from '../../tools/peg-frame';
 import {useEditor, useEditorState, useSettings} from '../session';
 
@@ -81,43 +82,36 @@ function PegOutlines({frames, heldFrame, lasso}) {
   );
 }
 
-// What is drawn over the paper and is not ink: the eraser's circle, the lasso and peg outlines.
-export default function Guides() {
+function PegGuides() {
   const settings = useSettings();
-  const {tool, isPassing, ...state} = useEditorState((now) => ({
-    scene: now.scene,
-    cell: now.cell,
-    loop: now.loop,
-    heldDrawingId: now.heldDrawingId,
-    tool: now.tool,
-    isPassing: now.passingFrame !== null,
-  }));
+  const state = useStore(useEditor().store);
   const patch = useDraft('patch');
   const lasso = useDraft('lasso');
-  const ring = useDraft('ring');
-  const desk = getDesk(
-    {...state, scene: applyPatch(state.scene, patch ?? {})},
-    settings,
-  );
-  const loose =
-    isPassing || !desk.scene.levels[desk.cell.levelId].visible
-      ? []
-      : desk.loose;
-  const zoom = useStore(
-    useEditor().disc.store,
-    ({view}) => loose.length > 0 && scaleOf(view),
-  );
+  const zoom = scaleOf(useView());
+  const scene = applyPatch(state.scene, patch ?? {});
+  const {loose, held} = getDesk({...state, scene}, settings);
   const frames = loose.flatMap((drawing) => {
-    const frame = getPegFrame({...desk, zoom}, drawing);
+    const frame = getPegFrame({scene, zoom}, drawing);
     return frame ? {...frame, id: drawing.id} : [];
   });
   const heldFrame =
-    tool === 'peg' && frames.find(({id}) => id === desk.held.id);
+    state.tool === 'peg' && frames.find(({id}) => id === held.id);
+  return <PegOutlines frames={frames} heldFrame={heldFrame} lasso={lasso} />;
+}
+
+const hasOffPegOutlines = ({scene, cell, passingFrame}) =>
+  passingFrame === null &&
+  scene.levels[cell.levelId].visible &&
+  getOffPegDrawings(scene).length > 0;
+
+// The overlays on the paper: the eraser's circle, the lasso and the peg outlines.
+export default function Guides() {
+  const hasOutlines = useEditorState(hasOffPegOutlines);
+  const lasso = useDraft('lasso');
+  const ring = useDraft('ring');
   return (
     <>
-      {(lasso || frames.length > 0) && (
-        <PegOutlines frames={frames} heldFrame={heldFrame} lasso={lasso} />
-      )}
+      {(hasOutlines || lasso) && <PegGuides />}
       {ring && <EraserRing ring={ring} />}
     </>
   );
