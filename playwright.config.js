@@ -6,6 +6,7 @@ const baseURL = `http://localhost:${port}`;
 module.exports = {
   testDir: 'test/browser',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Tests time nothing: these limits only end one that hangs.
@@ -24,7 +25,7 @@ module.exports = {
     },
   },
   webServer: {
-    command: `serve out --no-clipboard --no-request-logging -l tcp://localhost:${port}`,
+    command: `serve out --no-clipboard --no-request-logging --no-compression -l tcp://localhost:${port}`,
     env: {NO_UPDATE_CHECK: '1'},
     url: baseURL,
   },

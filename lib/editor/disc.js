@@ -2,6 +2,7 @@ import {compose, scale} from 'transformation-matrix';
 import {createStore} from 'zustand';
 
 import {centreOf} from '../ink/bounds';
+import {slide} from '../ink/placement';
 import {fitView, moveView} from '../tools/paper-view';
 
 // The animation disc: how the paper lies on the screen. Its `view` takes paper
@@ -14,13 +15,17 @@ export default function createDisc() {
   return {
     store,
 
+    // A moved view keeps its offset from the centre of `room`, so that it stays visible.
     setRoom(paper, room) {
+      const previous = store.getState();
       const fit = fitView(paper, room);
+      const translation = slide(centre, centreOf(room));
+      const isFitted = previous.view === previous.fit;
       centre = centreOf(room);
-      store.setState((was) => ({
+      store.setState({
         fit,
-        view: was.view === was.fit ? fit : was.view,
-      }));
+        view: isFitted ? fit : compose(translation, previous.view),
+      });
     },
 
     fitPaper: () => store.setState(({fit}) => ({view: fit})),

@@ -3,7 +3,7 @@ import {compose, identity, inverse} from 'transformation-matrix';
 import {isSameMatrix, toPlacement} from '../ink/placement';
 import {movePoints} from '../ink/samples';
 import {chainEdits} from './patch';
-import {labelOf, strokesOf} from './queries';
+import {formatDrawingLabel, strokesOf} from './queries';
 import {byId, ON_PEG, withBounds} from './records';
 import Refusal from './refusal';
 import {
@@ -28,7 +28,7 @@ export function shiftDrawing(scene, drawingId, move = identity()) {
 export function takeStrokesOffPeg(scene, drawingId, strokeIds) {
   const drawing = scene.drawings[drawingId];
   if (!isSameMatrix(shiftOf(drawing), identity())) {
-    const label = labelOf(scene, drawing);
+    const label = formatDrawingLabel(scene, drawing);
     throw new Refusal(`${label} is off peg. Re-peg or return it first.`);
   }
   const offPart = strokeIds.size < strokesOf(scene, drawingId).length;

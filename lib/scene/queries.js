@@ -25,13 +25,14 @@ export const drawingsOnFrame = (scene, frame) =>
 const columnInScene = (scene, levelId) =>
   sliceColumn(scene.columns[levelId], 1, scene.project.frameCount);
 
-export function labelOf(scene, {levelId, number}) {
+export function formatDrawingLabel(scene, {levelId, number}) {
   const {name} = scene.levels[levelId];
-  return /\d$/.test(name) ? `${name}-${number}` : `${name}${number}`;
+  const needsSeparator = name.length > 2 || /\d$/.test(name);
+  return needsSeparator ? `${name}-${number}` : `${name}${number}`;
 }
 
 export const getDrawingName = (scene, drawing) =>
-  `Drawing ${labelOf(scene, drawing)}`;
+  `Drawing ${formatDrawingLabel(scene, drawing)}`;
 
 export const countFramesOf = (scene, {id, levelId}) =>
   columnInScene(scene, levelId)

@@ -116,6 +116,15 @@ describe('a pinch', () => {
     expect(scaleOf(driver.getView())).toBeCloseTo(expectedZoom);
   });
 
+  test('gives a view that follows the centre of a resized screen', () => {
+    pinchTo([320, 300], [420, 300]);
+    driver.editor.disc.setRoom(
+      driver.getState().scene.project,
+      [0, 0, 1920, 680],
+    );
+    expect(driver.getView().f).toBeCloseTo(-200);
+  });
+
   test('snaps rotation to a right angle', () => {
     pinchTo([300, 300], [305, 400]);
     expect(rotationOf(driver.getView())).toBeCloseTo(Math.PI / 2, 8);

@@ -6,13 +6,16 @@ import {makeDrawing, makeStroke} from '../../lib/scene/records';
 
 const ANTI_ALIASING_TOLERANCE = 96;
 
+// Reading a global is slow in Jest's sandbox.
+const {abs, floor} = Math;
+
 function readBitmap(surface) {
   const pixels = surface.pixels().slice();
   const width = surface.width();
   const height = surface.height();
 
   const getAlpha = (x, y) =>
-    pixels[4 * (Math.floor(y) * width + Math.floor(x)) + 3] / 255;
+    pixels[4 * (floor(y) * width + floor(x)) + 3] / 255;
 
   // Returns the sum of alpha over column `x`.
   function measureThickness(x) {
@@ -50,5 +53,5 @@ export const countDifferences = (
   tolerance = ANTI_ALIASING_TOLERANCE,
 ) =>
   actual.pixels.filter(
-    (value, index) => Math.abs(value - expected.pixels[index]) > tolerance,
+    (value, index) => abs(value - expected.pixels[index]) > tolerance,
   ).length;

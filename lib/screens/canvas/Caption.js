@@ -3,7 +3,11 @@ import {View} from 'react-native';
 
 import {Label} from '../../controls';
 import {colors, RADIUS, row} from '../../controls/theme';
-import {countFramesOf, drawingIn, labelOf} from '../../scene/queries';
+import {
+  countFramesOf,
+  drawingIn,
+  formatDrawingLabel,
+} from '../../scene/queries';
 import {useEditorState, useSetting} from '../session';
 import {countOf} from '../words';
 
@@ -29,7 +33,7 @@ function captionFor({scene, cell, passingFrame, isPlaying}, hasDrawn) {
   if (!drawing) return hasDrawn ? null : FIRST_HINT;
   const frames = countFramesOf(scene, drawing);
   return frames > 1
-    ? `${labelOf(scene, drawing)} appears on ${countOf(frames, 'frame')}`
+    ? `${formatDrawingLabel(scene, drawing)} appears on ${countOf(frames, 'frame')}`
     : null;
 }
 

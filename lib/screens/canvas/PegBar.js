@@ -10,7 +10,7 @@ import placeBetween, {
   canPlaceBetween,
   extremesAround,
 } from '../../scene/place-between';
-import {labelOf} from '../../scene/queries';
+import {formatDrawingLabel} from '../../scene/queries';
 import {getOffPegDrawings} from '../../scene/registration';
 import {useEditor, useEditorState, useSettings} from '../session';
 
@@ -112,7 +112,10 @@ export default function PegBar({isCompact, isVertical}) {
       upright={isVertical}
       style={isVertical ? verticalStyles.bar : styles.bar}>
       {drawing ? (
-        <OffPegBadge label={labelOf(scene, drawing)} isCompact={isCompact} />
+        <OffPegBadge
+          label={formatDrawingLabel(scene, drawing)}
+          isCompact={isCompact}
+        />
       ) : (
         <Label as="caption" style={styles.hint}>
           Tap a drawing or lasso a part

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {Button, Label, Rule, Tray} from '../../controls';
 import {colors, row} from '../../controls/theme';
-import {drawingIn, labelOf} from '../../scene/queries';
+import {drawingIn, formatDrawingLabel} from '../../scene/queries';
 import {useEditor, useEditorState} from '../session';
 
 const styles = {
@@ -32,7 +32,9 @@ export default function Transport({isCompact, onSceneSettings}) {
     return [
       state.isPlaying,
       [String(frame).padStart(total.length, '\u00a0'), total].join(separator),
-      drawing ? labelOf(scene, drawing) : scene.levels[cell.levelId].name,
+      drawing
+        ? formatDrawingLabel(scene, drawing)
+        : scene.levels[cell.levelId].name,
       `${scene.project.fps} fps`,
     ];
   });

@@ -1,5 +1,5 @@
 import {Dialog, Label} from '../../controls';
-import {labelOf} from '../../scene/queries';
+import {formatDrawingLabel} from '../../scene/queries';
 import {getOffPegDrawings} from '../../scene/registration';
 
 const MAX_LISTED_DRAWINGS = 5;
@@ -37,7 +37,7 @@ export default function OffPegDialog({scene, onExport, onReturnAll, onClose}) {
     <Dialog
       title="Still off peg"
       message={describeDrawings(
-        drawings.map((drawing) => labelOf(scene, drawing)),
+        drawings.map((drawing) => formatDrawingLabel(scene, drawing)),
       )}
       onClose={onClose}
       actions={

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 
 import {row} from '../../controls/theme';
-import {exposureIn, labelOf} from '../../scene/queries';
+import {exposureIn, formatDrawingLabel} from '../../scene/queries';
 import Cell from './Cell';
 
 // A longer label does not fit a column, so the cell shows only the number.
@@ -12,7 +12,7 @@ function getCellContent(tables, cell) {
   const exposure = exposureIn(tables, cell);
   if (!exposure) return null;
   const drawing = tables.drawings[exposure.drawingId];
-  const label = labelOf(tables, drawing);
+  const label = formatDrawingLabel(tables, drawing);
   const isHeld = exposure.frame < cell.frame;
   return {
     label,

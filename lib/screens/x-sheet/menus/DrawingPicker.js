@@ -5,7 +5,7 @@ import {View} from 'react-native';
 
 import {Button, Label} from '../../../controls';
 import {colors, row, TARGET} from '../../../controls/theme';
-import {labelOf} from '../../../scene/queries';
+import {formatDrawingLabel} from '../../../scene/queries';
 import Miniature from '../../Miniature';
 import {useEditor, useEditorState} from '../../session';
 import PopoverHeading from './PopoverHeading';
@@ -42,7 +42,7 @@ const styles = {
 function DrawingOption({drawing, onSelect}) {
   const {loadInk} = useEditor();
   const [label, strokes] = useEditorState(({scene}) => [
-    labelOf(scene, drawing),
+    formatDrawingLabel(scene, drawing),
     scene.strokes[drawing.id],
   ]);
   const paper = useEditorState(({scene}) => scene.project);
