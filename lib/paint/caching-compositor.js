@@ -5,7 +5,8 @@ import {clippedTo, hasPixels, toRect} from './canvas';
 import createCompositor from './compositor';
 import {createFrameCache, getFrameKey} from './frame-cache';
 
-const hasWetInk = (layers) => layers.some(({wetInk}) => wetInk);
+const isPreview = (layers) =>
+  layers.some(({wetInk, transform}) => wetInk || transform);
 
 // A compositor that caches each frame when it moves to another, so that
 // flipping and playback only copy pixels.
@@ -21,7 +22,7 @@ export default function createCachingCompositor(options) {
 
   function cacheCurrentFrame() {
     const {layers, inkBounds, cacheEntry} = current;
-    if (cacheEntry || hasWetInk(layers) || !hasPixels(inkBounds)) return;
+    if (cacheEntry || isPreview(layers) || !hasPixels(inkBounds)) return;
     cache.add(current, () => surface.makeImageSnapshot(toRect(inkBounds)));
   }
 
@@ -50,7 +51,7 @@ export default function createCachingCompositor(options) {
         current && getFrameKey(current.layers) !== getFrameKey(layers);
       if (isNewFrame) cacheCurrentFrame();
       const canUseCache =
-        (isNewFrame || current?.cacheEntry) && !hasWetInk(layers);
+        (isNewFrame || current?.cacheEntry) && !isPreview(layers);
       const cacheEntry = canUseCache && cache.get(layers, runId);
       return cacheEntry
         ? drawCachedFrame(cacheEntry)

@@ -4,7 +4,7 @@ import createRasterLayer from './raster-layer';
 import createWetLayer from './wet-layer';
 
 // Composites layers onto `surface` for one `view`, redrawing only damaged pixels.
-// A layer is {cels, opacity, wetInk, dirtyAreas}; each is cached on
+// A layer is {cels, opacity, wetInk, dirtyAreas, transform}; each is cached on
 // `getLayerSurface(index)`, which the caller owns.
 export default function createCompositor({
   surface,

@@ -1,6 +1,8 @@
+import {compose, inverse} from 'transformation-matrix';
+
 import {intersect, moveBounds, NOWHERE, unite} from '../ink/bounds';
 import {compareStrokes} from '../scene/patch';
-import {CLEAR, clippedTo, hasPixels, pixelsOf, toRect} from './canvas';
+import {CLEAR, clippedTo, hasPixels, movedBy, pixelsOf, toRect} from './canvas';
 import {areSameCels, boundsOfCel, liesAlike} from './cels';
 
 // Returns cels that hold just the strokes that differ. Either argument may be undefined.
@@ -26,6 +28,8 @@ export default function createRasterLayer({getSurface, painter, size, view}) {
   // The cels as last painted exactly. An eraser's preview is approximate outside its dirty areas.
   let exactCels = [];
   let inkBounds = NOWHERE;
+  // {matrix, bounds} in pixels, while the surface is drawn transformed.
+  let imageTransform = null;
 
   const getPixelBounds = (cels) =>
     pixelsOf(
@@ -72,29 +76,55 @@ export default function createRasterLayer({getSurface, painter, size, view}) {
     return damage;
   }
 
+  function updateCels({cels, dirtyAreas = []}) {
+    if (areSameCels(current.cels, cels)) return NOWHERE;
+    const next = {cels, dirtyAreas};
+    const isSameGesture =
+      dirtyAreas.length > 0 && dirtyAreas[0] === current.dirtyAreas[0];
+    const damage = isSameGesture
+      ? repaintErasedAreas(next)
+      : repaintChangedStrokes(next);
+    current = next;
+    return damage;
+  }
+
+  function createImageTransform(transform) {
+    const matrix = compose(view, transform, inverse(view));
+    return {matrix, bounds: pixelsOf(moveBounds(inkBounds, matrix), size)};
+  }
+
+  function copyArea(canvas, area) {
+    if (!hasPixels(area)) return;
+    const image = surface.makeImageSnapshot(toRect(area));
+    canvas.drawImage(image, area[0], area[1]);
+    image.dispose();
+  }
+
   return {
     getInkBounds: () => inkBounds,
 
-    // `dirtyAreas` lists, in paper units, all that the eraser gesture in
-    // progress has changed. Returns the bounds of the pixels that changed.
-    update({cels, dirtyAreas = []}) {
-      if (areSameCels(current.cels, cels)) return NOWHERE;
-      const next = {cels, dirtyAreas};
-      const isSameGesture =
-        dirtyAreas.length > 0 && dirtyAreas[0] === current.dirtyAreas[0];
-      const damage = isSameGesture
-        ? repaintErasedAreas(next)
-        : repaintChangedStrokes(next);
-      current = next;
-      return damage;
+    // In paper units, `layer.dirtyAreas` lists all that the eraser gesture in
+    // progress has changed, and `layer.transform` moves the painted image.
+    // Returns the bounds of the pixels that changed.
+    update(layer) {
+      const previousBounds = imageTransform?.bounds ?? NOWHERE;
+      const celDamage = updateCels(layer);
+      imageTransform = layer.transform
+        ? createImageTransform(layer.transform)
+        : null;
+      return [previousBounds, celDamage, imageTransform?.bounds ?? NOWHERE]
+        .filter(hasPixels)
+        .reduce(unite, NOWHERE);
     },
 
     drawTo(canvas, area) {
-      const bounds = intersect(area, inkBounds);
-      if (!hasPixels(bounds)) return;
-      const image = surface.makeImageSnapshot(toRect(bounds));
-      canvas.drawImage(image, bounds[0], bounds[1]);
-      image.dispose();
+      if (imageTransform) {
+        movedBy(canvas, imageTransform.matrix, () =>
+          copyArea(canvas, inkBounds),
+        );
+      } else {
+        copyArea(canvas, intersect(area, inkBounds));
+      }
     },
   };
 }

@@ -31,19 +31,20 @@ function allowedScale({pegScale, offScale}, factor) {
   return clamp(scale * factor, PEG_SCALE.min, PEG_SCALE.max) / scale;
 }
 
-function carry({scene}, drawing, moveFor) {
+function createPegDrag({scene}, drawing, getMatrix) {
   let patch = null;
   return {
     moveBy(input) {
-      patch = shiftDrawing(scene, drawing.id, moveFor(input));
-      return {patch};
+      const matrix = getMatrix(input);
+      patch = shiftDrawing(scene, drawing.id, matrix);
+      return {patch, pegDrag: {drawingId: drawing.id, matrix}};
     },
     finish: () => outcome(drawing, () => patch),
   };
 }
 
 function drag(desk, drawing, moveTo) {
-  const {moveBy, finish} = carry(desk, drawing, moveTo);
+  const {moveBy, finish} = createPegDrag(desk, drawing, moveTo);
   return {move: (samples) => moveBy(samples.at(-1)), finish};
 }
 
@@ -142,7 +143,7 @@ export function gripLooseDrawing(desk, fingers) {
   const drawing = looseDrawingUnder(desk, fingers);
   if (!drawing) return null;
   const {centre} = getPegFrame(desk, drawing);
-  return carry(desk, drawing, (move) => {
+  return createPegDrag(desk, drawing, (move) => {
     const excess = scaleOf(move) / allowedScale(drawing, scaleOf(move));
     return compose(scaleAbout(applyToPoint(move, centre), 1 / excess), move);
   });

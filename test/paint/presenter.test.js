@@ -6,7 +6,7 @@ import {strokeArbitrary} from '../support/arbitraries';
 import {countDifferences} from '../support/bitmaps';
 import createEditorDriver from '../support/editor-driver';
 import attachPresenter from '../support/presenter';
-import {createLinePath} from '../support/samples';
+import {createCirclePath, createLinePath} from '../support/samples';
 import {cellAt, sceneWith} from '../support/scenes';
 
 jest.useFakeTimers();
@@ -82,6 +82,28 @@ describe.each(['gum', 'hardEraser'])('%s', (tool) => {
     expect(right - left).toBeLessThan(130);
   });
 });
+
+test.each([
+  ['drawing', [[20, 20]]],
+  ['lassoed part', createCirclePath([20, 20], 18)],
+])(
+  'the drag preview of a large %s equals its result',
+  async (_, selectionPath) => {
+    const driver = await createEditorDriver();
+    for (let index = 0; index < 150; index++) {
+      driver.applyTool('pen', [[20, index % 2 ? 20 : 80]]);
+    }
+    driver.applyTool('peg', selectionPath);
+    const screen = attachPresenter(driver, 100);
+    const pen = dragTool(driver, 'peg', createLinePath([20, 20], [70, 20], 6));
+    const preview = copyBitmap(screen);
+    pen.release();
+    renderNextFrame();
+    expect(driver.getDrawing().offX).toBe(50);
+    expect(countDifferences(screen, preview)).toBe(0);
+    screen.dispose();
+  },
+);
 
 test('a cut that reshapes a smoothed stroke leaves no stale pixels', async () => {
   const driver = await createEditorDriver({smoothing: 1, penSize: 3});

@@ -3,6 +3,7 @@ import {shallow} from 'zustand/shallow';
 import getDesk from '../../editor/desk';
 import {frameAfter} from '../../editor/playback';
 import getDeskLayers from '../../paint/desk-layers';
+import {appendDragLayer, shouldDragAsImage} from '../../paint/drag-layer';
 import {applyPatch} from '../../scene/patch';
 import {drawingsOnFrame} from '../../scene/queries';
 
@@ -19,10 +20,18 @@ export default function createLayerSelector(editor, settings) {
   let cached = {inputs: null, selection: null};
   let runId = 0;
 
-  function computeSelection(state, draft) {
-    const scene = applyPatch(state.scene, draft.patch ?? {});
+  function computeLayers(state, draft) {
+    const isImageDrag = shouldDragAsImage(state.scene, draft.pegDrag);
+    const scene = isImageDrag
+      ? state.scene
+      : applyPatch(state.scene, draft.patch ?? {});
     const desk = getDesk({...state, scene}, settings.getState());
     const layers = getDeskLayers(desk, state.passingFrame, draft);
+    return appendDragLayer(layers, isImageDrag ? draft.pegDrag : undefined);
+  }
+
+  function computeSelection(state, draft) {
+    const layers = computeLayers(state, draft);
     const cels = layers.flatMap((layer) => layer.cels);
     const drawings = [
       ...cels.map(({drawing}) => drawing),
