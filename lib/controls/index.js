@@ -11,7 +11,7 @@ export {default as Page, usePagePadding} from './Page';
 export {default as PassThrough} from './PassThrough';
 export {default as Popover} from './Popover';
 export {default as ProgressBar} from './ProgressBar';
-export {default as Slider} from './Slider';
+export {default as RangeField} from './RangeField';
 export {default as Toggle} from './Toggle';
 export {default as Track} from './Track';
 export {default as Tray, Rule} from './Tray';

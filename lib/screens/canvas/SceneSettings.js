@@ -1,15 +1,9 @@
 import {useState} from 'react';
 
-import {
-  Choice,
-  Dialog,
-  Field,
-  Label,
-  LabelledRow,
-  useForm,
-} from '../../controls';
+import {Dialog, Field, Label, useForm} from '../../controls';
 import Palette from '../color';
-import {frameRateOptions, sceneFields} from '../scene-fields';
+import FrameRateChoice from '../FrameRateChoice';
+import {sceneFields} from '../scene-fields';
 import {useEditor, useEditorState} from '../session';
 
 const fields = {name: sceneFields.name, frameCount: sceneFields.frameCount};
@@ -51,14 +45,7 @@ export default function SceneSettings({onClose}) {
         inputMode="numeric"
         {...getFieldProps('frameCount')}
       />
-      <LabelledRow label="Frames a second">
-        <Choice
-          label="Frames a second"
-          options={frameRateOptions}
-          value={fps}
-          onChange={setFps}
-        />
-      </LabelledRow>
+      <FrameRateChoice value={fps} onChange={setFps} />
       <Label>Paper colour</Label>
       <Palette
         label="Paper colour"

@@ -40,7 +40,7 @@ const styles = {
   },
 };
 
-function Swatch({color, isChosen, children, ...props}) {
+function ColorOption({color, isChosen, children, ...props}) {
   return (
     <Pressable
       style={({pressed}) => [
@@ -62,7 +62,7 @@ export default function Palette({label, colors: presets, value, onChange}) {
       <View style={styles.swatches}>
         <View role="radiogroup" aria-label={label} style={styles.swatches}>
           {presets.map((color) => (
-            <Swatch
+            <ColorOption
               key={color}
               role="radio"
               aria-label={COLOR_NAMES[color] ?? color}
@@ -73,7 +73,7 @@ export default function Palette({label, colors: presets, value, onChange}) {
             />
           ))}
         </View>
-        <Swatch
+        <ColorOption
           role="button"
           aria-label="Mix a colour"
           aria-expanded={isMixing}
@@ -81,7 +81,7 @@ export default function Palette({label, colors: presets, value, onChange}) {
           isChosen={!presets.includes(value)}
           onPress={() => setMixing(!isMixing)}>
           <Ramp colors={HUES} />
-        </Swatch>
+        </ColorOption>
       </View>
       {isMixing && <Mixer value={value} onChange={onChange} />}
     </View>

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 
-import {Choice, Dialog, Field, LabelledRow, useForm} from '../../controls';
+import {Dialog, Field, useForm} from '../../controls';
 import {DEFAULT_PROJECT} from '../../scene/records';
-import {frameRateOptions, sceneFields} from '../scene-fields';
+import FrameRateChoice from '../FrameRateChoice';
+import {sceneFields} from '../scene-fields';
 import {useSetting} from '../session';
 import useAsyncAction from './use-async-action';
 
@@ -46,14 +47,7 @@ export default function NewSceneSheet({name, onCreate, onClose}) {
           {...getNumberFieldProps('frameCount')}
         />
       </View>
-      <LabelledRow label="Frames a second">
-        <Choice
-          label="Frames a second"
-          options={frameRateOptions}
-          value={fps}
-          onChange={setFps}
-        />
-      </LabelledRow>
+      <FrameRateChoice value={fps} onChange={setFps} />
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
-import {Slider} from '../../controls';
+import {RangeField} from '../../controls';
 import {RANGES} from '../../storage/settings';
 import {useSetting} from '../session';
 
 export default function SettingSlider({name, ...props}) {
-  return <Slider range={RANGES[name]} {...useSetting(name)} {...props} />;
+  return <RangeField range={RANGES[name]} {...useSetting(name)} {...props} />;
 }

@@ -16,7 +16,7 @@ import {
   Label,
   MenuItems,
   Popover,
-  Slider,
+  RangeField,
   useForm,
 } from '../../../controls';
 import {
@@ -158,7 +158,7 @@ export default function LevelMenu({anchor, levelId, onClose}) {
           <MenuItems label={`Level ${level.name}`} items={items} />
           <View style={menuStyles.separator} />
           <View style={menuStyles.section}>
-            <Slider
+            <RangeField
               label="Opacity"
               unit="percent"
               range={OPACITY_RANGE}

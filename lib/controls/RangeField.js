@@ -32,7 +32,7 @@ const scaled = ({min, max}, factor) => ({
 });
 
 // A track with its value beside it, which can also be typed.
-export default function Slider({
+export default function RangeField({
   label,
   value,
   range,
