@@ -216,7 +216,7 @@ describe('level menu', () => {
   test('a long name leaves only the drawing number in the cell', async () => {
     await renameLevel('Shadow');
     expect(
-      screen.getByLabelText('Level Shadow, frame 1: Shadow1'),
+      screen.getByLabelText('Level Shadow, frame 1: Shadow-1'),
     ).toHaveTextContent('1');
   });
 
