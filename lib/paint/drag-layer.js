@@ -1,3 +1,5 @@
+import {isInMovablePart} from '../scene/registration';
+
 // Below this, repainting on every frame is fast enough, and sharper.
 const MIN_STROKE_COUNT = 150;
 
@@ -10,7 +12,7 @@ export function appendDragLayer(layers, pegDrag) {
   if (!sourceLayer) return [...layers, {cels: []}];
 
   const cel = sourceLayer.cels.find(isDraggedCel);
-  const isDragged = (stroke) => !cel.drawing.offPart || stroke.offPeg;
+  const isDragged = (stroke) => isInMovablePart(cel.drawing, stroke);
   const staticCel = {
     ...cel,
     strokes: cel.strokes.filter((stroke) => !isDragged(stroke)),

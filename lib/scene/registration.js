@@ -13,8 +13,12 @@ export const shiftOf = ({offX, offY, offRotation, offScale}) =>
 export const offPegMatrixOf = (drawing) =>
   compose(shiftOf(drawing), pegMatrixOf(drawing));
 
+// Whether a peg move applies to `stroke`: to the lassoed part if there is one, else to all.
+export const isInMovablePart = (drawing, stroke) =>
+  !drawing.offPart || stroke.offPeg;
+
 export const isOffPeg = (drawing, stroke) =>
-  drawing.offPeg && (!drawing.offPart || stroke.offPeg);
+  drawing.offPeg && isInMovablePart(drawing, stroke);
 
 const matrixOf = (drawing, stroke) =>
   isOffPeg(drawing, stroke) ? offPegMatrixOf(drawing) : pegMatrixOf(drawing);

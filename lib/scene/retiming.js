@@ -11,6 +11,7 @@ import {
   setHold,
   writeExposures,
 } from './exposing';
+import {getRangeLength} from './frame-edits';
 import {exposureIn} from './queries';
 import Refusal from './refusal';
 
@@ -101,7 +102,7 @@ export function repeatRange(scene, levelId, {from, to}, lastFrame) {
   const column = scene.columns[levelId];
   const cycle = sliceColumn(column, from, to);
   if (cycle.length === 0) throw new Refusal('These frames are blank.');
-  const cycleLength = to - from + 1;
+  const cycleLength = getRangeLength({from, to});
   const repeats = Array.from(
     {length: Math.ceil((lastFrame - to) / cycleLength)},
     (_, index) => shiftExposures(cycle, (index + 1) * cycleLength),

@@ -1,4 +1,4 @@
-import {typedName, typedNumber} from '../controls/typed-values';
+import {readTyped, typedName, typedNumber} from '../controls/typed-values';
 import {
   FRAME_COUNT,
   FRAME_RATES,
@@ -14,3 +14,11 @@ export const sceneFields = {
 };
 
 export const frameRateOptions = FRAME_RATES.map((value) => ({value}));
+
+// Returns {from, to}, each {value} or {error}. `to` may not precede `from`.
+export function parseFrameRange(texts, frameCount) {
+  const parseFrame = (text, min) =>
+    readTyped(typedNumber({min, max: frameCount}), text);
+  const from = parseFrame(texts.from, 1);
+  return {from, to: parseFrame(texts.to, from.value ?? 1)};
+}

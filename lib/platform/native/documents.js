@@ -1,19 +1,11 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {
-  errorCodes,
-  keepLocalCopy,
-  pick,
-  saveDocuments,
-} from '@react-native-documents/picker';
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {toByteArray} from 'base64-js';
 
+import {ignoreDismissal, saveDocument} from './document-dialogs';
 import files from './files';
 
 const OUTBOX = 'outbox';
-
-function ignoreDismissal(error) {
-  if (error.code !== errorCodes.OPERATION_CANCELED) throw error;
-}
 
 // What Android picks may be a stream, which cannot be read by position, so it is copied.
 async function open(take) {
@@ -37,16 +29,14 @@ async function open(take) {
 }
 
 // iOS moves the file to the place chosen, so a nearly full disk need hold it only once.
-async function save(name, fill) {
+async function saveFile(name, fill) {
   const path = `${OUTBOX}/${name}`;
   try {
     await files.stream(path, fill);
-    const [{error}] = await saveDocuments({
-      sourceUris: [await files.uri(path)],
+    await saveDocument(await files.uri(path), {
       fileName: name,
       mimeType: 'application/octet-stream',
     });
-    if (error) throw new Error(error);
   } finally {
     await files.remove(OUTBOX);
   }
@@ -54,5 +44,5 @@ async function save(name, fill) {
 
 export default {
   open: (take) => open(take).catch(ignoreDismissal),
-  save: (name, fill) => save(name, fill).catch(ignoreDismissal),
+  save: (name, fill) => saveFile(name, fill).catch(ignoreDismissal),
 };

@@ -1,6 +1,7 @@
-import {errorCodes, saveDocuments} from '@react-native-documents/picker';
 import {findNodeHandle, Platform, Share} from 'react-native';
 import FileShare from 'react-native-share';
+
+import {ignoreDismissal, saveDocument} from './document-dialogs';
 
 // `anchor` is the view that an iPad's popover points at; iOS crashes if it is not
 // mounted yet. React Native's own Share cannot send a file on Android.
@@ -9,20 +10,11 @@ const shareFile = ({uri, mimeType, anchor}) =>
     ? Share.share({url: uri}, {anchor: findNodeHandle(anchor) ?? undefined})
     : FileShare.open({url: uri, type: mimeType, failOnCancel: false});
 
-async function saveFile({uri, name, mimeType}) {
-  try {
-    const [{error}] = await saveDocuments({
-      sourceUris: [uri],
-      fileName: name,
-      mimeType,
-      // Otherwise iOS moves the file, and it cannot be shared afterwards.
-      copy: true,
-    });
-    if (error) throw new Error(error);
-  } catch (error) {
-    if (error.code !== errorCodes.OPERATION_CANCELED) throw error;
-  }
-}
+// Without `copy`, iOS moves the file, and it cannot be shared afterwards.
+const saveFile = ({uri, name, mimeType}) =>
+  saveDocument(uri, {fileName: name, mimeType, copy: true}).catch(
+    ignoreDismissal,
+  );
 
 export default {
   savesByDownload: false,

@@ -3,14 +3,14 @@ import {useState} from 'react';
 import {readTyped, typedNumber} from '../../controls/typed-values';
 import {SCALE_PERCENT} from '../../export/output-size';
 import {isTransparent} from '../../export/plan';
+import {parseFrameRange} from '../scene-fields';
 
 function parseFields(inputs, frameCount) {
-  const parseFrame = (text, min) =>
-    readTyped(typedNumber({min, max: frameCount}), text);
-  const fromFrame = parseFrame(inputs.fromFrame, 1);
+  const texts = {from: inputs.fromFrame, to: inputs.toFrame};
+  const {from, to} = parseFrameRange(texts, frameCount);
   return {
-    fromFrame,
-    toFrame: parseFrame(inputs.toFrame, fromFrame.value ?? 1),
+    fromFrame: from,
+    toFrame: to,
     percent: readTyped(
       typedNumber(SCALE_PERCENT, {isWhole: false, unit: '%'}),
       inputs.percent,

@@ -2,21 +2,12 @@ import {useState} from 'react';
 import {View} from 'react-native';
 
 import {Field} from '../../../controls';
-import {readTyped, typedNumber} from '../../../controls/typed-values';
+import {parseFrameRange} from '../../scene-fields';
 
 const styles = {
   fields: {flexDirection: 'row', gap: 12, paddingVertical: 8},
   field: {flex: 1},
 };
-
-function parseRange(texts, frameCount) {
-  const from = readTyped(typedNumber({min: 1, max: frameCount}), texts.from);
-  const to = readTyped(
-    typedNumber({min: from.value ?? 1, max: frameCount}),
-    texts.to,
-  );
-  return {from, to};
-}
 
 // onChange receives {from, to}, or null while either field is invalid.
 export default function RangeFields({initialRange, frameCount, onChange}) {
@@ -26,11 +17,11 @@ export default function RangeFields({initialRange, frameCount, onChange}) {
   }));
   // For a single frame, `to` mirrors `from` until it is edited.
   const [isLinked, setLinked] = useState(texts.from === texts.to);
-  const parsed = parseRange(texts, frameCount);
+  const parsed = parseFrameRange(texts, frameCount);
 
   function updateTexts(nextTexts) {
     setTexts(nextTexts);
-    const {from, to} = parseRange(nextTexts, frameCount);
+    const {from, to} = parseFrameRange(nextTexts, frameCount);
     onChange(from.error || to.error ? null : {from: from.value, to: to.value});
   }
 
